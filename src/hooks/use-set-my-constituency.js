@@ -1,0 +1,13 @@
+import { useUpdatePreferences } from './use-preferences';
+import { useRuntime } from './use-runtime';
+
+/** Returns `setMyConstituency(constituencyId)`; null clears it. */
+export function useSetMyConstituency() {
+  const { haptics } = useRuntime();
+  const updatePreferences = useUpdatePreferences();
+
+  return (constituencyId) => {
+    haptics.playSuccess();
+    return updatePreferences({ myConstituencyId: constituencyId });
+  };
+}

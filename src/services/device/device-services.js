@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Linking from 'expo-linking';
+import { Share } from 'react-native';
+import { OFFICIAL_BASE_URLS } from '@/constants/urls';
+import { createClock } from '@/services/clock';
+import { appState } from './app-state';
+import { haptics } from './haptics';
+import { mailComposer } from './mail-composer';
+import { createNetworkMonitor } from './network-monitor';
+import { systemAppearance } from './system-appearance';
+
+/** Returns the production value of every service that AppRoot takes. */
+export function createDeviceServices() {
+  return {
+    appState,
+    baseUrls: OFFICIAL_BASE_URLS,
+    clock: createClock(),
+    haptics,
+    linkOpener: { openUrl: Linking.openURL, openSettings: Linking.openSettings },
+    mailComposer,
+    networkMonitor: createNetworkMonitor(),
+    shareSheet: { shareText: (message) => Share.share({ message }) },
+    storage: AsyncStorage,
+    systemAppearance,
+  };
+}

@@ -1,0 +1,23 @@
+import { getSavedRecordQueryKey } from './saved-records';
+
+/** Connects `runtime` to the device's events while the interface is mounted. Returns the stop function. */
+export function startLifecycle(runtime) {
+  const { appState, connectionStore, networkMonitor, queryClient, recordCache, syncScheduler } = runtime;
+
+  const stopFunctions = [
+    recordCache.subscribe((key, record) => {
+      const queryKey = getSavedRecordQueryKey(key);
+      if (queryClient.getQueryState(queryKey)) queryClient.setQueryData(queryKey, record);
+    }),
+    networkMonitor.subscribe((isOnline) => {
+      if (isOnline === connectionStore.getState().isOnline) return;
+      connectionStore.setState({ isOnline });
+      syncScheduler.syncIfStale();
+    }),
+    appState.subscribeToForeground(syncScheduler.syncIfStale),
+    syncScheduler.stop,
+  ];
+  syncScheduler.syncIfStale();
+
+  return () => stopFunctions.forEach((stop) => stop());
+}
