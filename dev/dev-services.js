@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { createClock } from '@/services/clock';
+import { createDeviceServices } from '@/services/device/device-services';
+import { buildMockBaseUrls, MOCK_SERVER_PORT } from './constants';
+import { createBrowserServices } from './stand-ins/browser-services';
+
+/** The mock server runs on the computer that serves the bundle. */
+function getDefaultMockOrigin() {
+  const hostname =
+    Platform.OS === 'web' ? globalThis.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+  return `http://${hostname}:${MOCK_SERVER_PORT}`;
+}
+
+/** The screenshot script sets `globalThis.devSettings` to `{ mockOrigin, nowMs }` before the bundle runs. */
+export function createDevServices() {
+  const { mockOrigin = getDefaultMockOrigin(), nowMs } = globalThis.devSettings ?? {};
+  return {
+    ...createDeviceServices(),
+    ...(Platform.OS === 'web' && createBrowserServices()),
+    baseUrls: buildMockBaseUrls(mockOrigin),
+    clock: createClock(() => nowMs ?? Date.now()),
+  };
+}
