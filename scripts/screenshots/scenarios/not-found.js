@@ -1,0 +1,1 @@
+export const scenarios = [{ name: 'not-found', path: '/no-such-page', expectedText: 'There’s no such page' }];

@@ -1,0 +1,42 @@
+import { createFakeClock } from './fake-clock';
+import { createFakeStorage } from './fake-storage';
+
+function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (value) => Promise.all([...listeners].map((listener) => listener(value))),
+  };
+}
+
+function createFakeNetworkMonitor(isOnline) {
+  const { subscribe, emit } = createEmitter();
+  return { fetchIsOnline: async () => isOnline, subscribe, setIsOnline: emit };
+}
+
+function createFakeAppState() {
+  const { subscribe, emit } = createEmitter();
+  return { subscribeToForeground: subscribe, enterForeground: emit };
+}
+
+const createAsyncMock = () => jest.fn(async () => {});
+
+/** A fake of every service in createDeviceServices. `overrides` replaces any of them. */
+export function createFakeServices({ baseUrls, isOnline = true, ...overrides }) {
+  return {
+    appState: createFakeAppState(),
+    baseUrls,
+    clock: createFakeClock(),
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    linkOpener: { openUrl: createAsyncMock(), openSettings: createAsyncMock() },
+    mailComposer: { compose: createAsyncMock() },
+    networkMonitor: createFakeNetworkMonitor(isOnline),
+    shareSheet: { shareText: createAsyncMock() },
+    storage: createFakeStorage(),
+    systemAppearance: { setPreference: jest.fn(), setBackgroundColor: jest.fn() },
+    ...overrides,
+  };
+}
