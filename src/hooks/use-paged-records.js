@@ -19,6 +19,7 @@ function getNextPageStatus({ hasMore, isOnline, request }) {
  *
  * - `fetchPage(runtime, { cursor, signal })` resolves to `{ items, nextCursor, totalCount? }`. The first cursor is
  *   `initialCursor`, and nextCursor is null on the last page.
+ * - `bundled`: optional `{ value: items, asOf }` from the snapshot.
  * - `getItemKey(item)` removes the duplicates that appear when the list shifts between pages. It must be stable.
  *
  * Returns the fields of useRecord, with the items as `data`, plus `{ totalCount, nextPageStatus, loadNextPage,
@@ -29,6 +30,7 @@ export function usePagedRecords({
   fetchPage,
   initialCursor = 0,
   getItemKey = getDefaultItemKey,
+  bundled = null,
   isStored = true,
   isEnabled = true,
 }) {
@@ -69,6 +71,7 @@ export function usePagedRecords({
     fetched,
     // Fetched pages take precedence: the saved copy may be truncated, and it has no cursor to continue from.
     saved: fetched ? { record: null, isLoading: false } : saved,
+    bundled: bundled && { value: { items: bundled.value, hasMore: true }, asOf: bundled.asOf },
     hasRefreshFailed: request.isError && !request.isFetchNextPageError,
   });
 

@@ -51,3 +51,7 @@ export function describeMember(member) {
   if (isSpeaker(member)) return `${HOUSES.commons.speakerTitle} and MP for ${member.constituencyName}`;
   return `${getPartyLabel(member)} MP for ${member.constituencyName}`;
 }
+
+export function getMemberWebUrl(memberId) {
+  return `https://members.parliament.uk/member/${memberId}/contact`;
+}
