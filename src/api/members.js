@@ -21,7 +21,7 @@ const PAGE_SIZE = 20;
 const MAX_CONCURRENT_PAGES = 3;
 const MAX_MEMBER_COUNT = 2_000;
 const GOVERNMENT_TYPE = 0;
-const COOPERATIVE_SUFFIX = ' (Co-op)';
+export const COOPERATIVE_SUFFIX = ' (Co-op)';
 const INACTIVE_STATUSES = { 1: 'suspended', 2: 'leave', 3: 'disqualified' };
 
 const MemberItemSchema = v.object({
