@@ -1,18 +1,14 @@
 import { HOUSES } from '@/constants/houses';
 import { formatTimestamp } from '../member-format';
+import { listRecentSampleRecesses } from '../sample-recesses';
 
 export const service = 'whatsOn';
 
-/** `nonSittingPeriods` holds `{ house, startDate, endDate }`: a sample Christmas recess before and after `today`. */
+/** `nonSittingPeriods` holds `{ house, startDate, endDate }`. */
 export function createState({ today }) {
-  const currentYear = Number(today.slice(0, 4));
   return {
-    nonSittingPeriods: [currentYear - 1, currentYear].flatMap((year) =>
-      Object.keys(HOUSES).map((house) => ({
-        house,
-        startDate: `${year}-12-18`,
-        endDate: `${year + 1}-01-04`,
-      })),
+    nonSittingPeriods: listRecentSampleRecesses(today).flatMap((recess) =>
+      Object.keys(HOUSES).map((house) => ({ house, ...recess })),
     ),
   };
 }
