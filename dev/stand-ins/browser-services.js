@@ -1,3 +1,5 @@
+import { createBrowserNotifier } from './browser-notifier';
+
 /** Stand-ins for the device services that a browser lacks. */
 export function createBrowserServices() {
   const readIsOnline = () => navigator.onLine && !globalThis.devSettings?.isOffline;
@@ -11,6 +13,7 @@ export function createBrowserServices() {
         return () => eventNames.forEach((name) => window.removeEventListener(name, handleChange));
       },
     },
+    notifier: createBrowserNotifier(),
     shareSheet: { shareText: async (message) => console.info(`Share sheet: ${message}`) },
     systemAppearance: {
       setPreference() {},

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { Toast } from '@/components/ui/toast';
+import { useAlertNavigation } from '@/hooks/use-alerts';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -12,6 +13,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  useAlertNavigation();
   return (
     <BottomSheetModalProvider>
       <Stack

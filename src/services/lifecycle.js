@@ -2,7 +2,8 @@ import { getSavedRecordQueryKey } from './saved-records';
 
 /** Connects `runtime` to the device's events while the interface is mounted. Returns the stop function. */
 export function startLifecycle(runtime) {
-  const { appState, connectionStore, networkMonitor, queryClient, recordCache, syncScheduler } = runtime;
+  const { alertMonitor, appState, connectionStore, networkMonitor, queryClient, recordCache, syncScheduler } =
+    runtime;
 
   const stopFunctions = [
     recordCache.subscribe((key, record) => {
@@ -13,11 +14,15 @@ export function startLifecycle(runtime) {
       if (isOnline === connectionStore.getState().isOnline) return;
       connectionStore.setState({ isOnline });
       syncScheduler.syncIfStale();
+      alertMonitor.check();
     }),
     appState.subscribeToForeground(syncScheduler.syncIfStale),
+    appState.subscribeToForeground(alertMonitor.check),
+    alertMonitor.subscribeToTargetChange(alertMonitor.check),
     syncScheduler.stop,
   ];
   syncScheduler.syncIfStale();
+  alertMonitor.check();
 
   return () => stopFunctions.forEach((stop) => stop());
 }

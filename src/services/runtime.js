@@ -2,9 +2,11 @@ import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import { createHttpClient } from '@/api/http-client';
 import { MINUTE_MS } from '@/constants/time';
+import { createAlertStore } from '@/store/alert-store';
 import { createPreferencesStore } from '@/store/preferences-store';
 import { createRecordCache } from '@/store/record-cache';
 import { createRosterStore } from '@/store/roster-store';
+import { createAlertMonitor } from './alert-monitor';
 import { createSyncScheduler } from './sync-scheduler';
 import { SYNC_STEPS } from './sync-steps';
 
@@ -25,12 +27,14 @@ async function createRuntime(services) {
     recordCache,
     queryClient: createQueryClient(),
     preferencesStore: createPreferencesStore(services),
+    alertStore: createAlertStore(services),
     rosterStore: createRosterStore({ recordCache }),
     connectionStore: createStore(() => ({ isOnline: true })),
     toastStore: createStore(() => ({ toast: null })),
   };
   const steps = SYNC_STEPS.map((step) => () => step(runtime));
   runtime.syncScheduler = createSyncScheduler({ ...runtime, steps });
+  runtime.alertMonitor = createAlertMonitor(runtime);
 
   const [isOnline] = await Promise.all([
     services.networkMonitor.fetchIsOnline(),

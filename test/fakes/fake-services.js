@@ -1,4 +1,5 @@
 import { createFakeClock } from './fake-clock';
+import { createFakeNotifier } from './fake-notifier';
 import { createFakeStorage } from './fake-storage';
 
 function createEmitter() {
@@ -12,9 +13,17 @@ function createEmitter() {
   };
 }
 
-function createFakeNetworkMonitor(isOnline) {
+function createFakeNetworkMonitor(initialIsOnline) {
   const { subscribe, emit } = createEmitter();
-  return { fetchIsOnline: async () => isOnline, subscribe, setIsOnline: emit };
+  let isOnline = initialIsOnline;
+  return {
+    fetchIsOnline: async () => isOnline,
+    subscribe,
+    setIsOnline(nextIsOnline) {
+      isOnline = nextIsOnline;
+      return emit(isOnline);
+    },
+  };
 }
 
 function createFakeAppState() {
@@ -28,12 +37,14 @@ const createAsyncMock = () => jest.fn(async () => {});
 export function createFakeServices({ baseUrls, isOnline = true, ...overrides }) {
   return {
     appState: createFakeAppState(),
+    appVersion: '1.2.3',
     baseUrls,
     clock: createFakeClock(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     linkOpener: { openUrl: createAsyncMock(), openSettings: createAsyncMock() },
     mailComposer: { compose: createAsyncMock() },
     networkMonitor: createFakeNetworkMonitor(isOnline),
+    notifier: createFakeNotifier(),
     shareSheet: { shareText: createAsyncMock() },
     storage: createFakeStorage(),
     systemAppearance: { setPreference: jest.fn(), setBackgroundColor: jest.fn() },
