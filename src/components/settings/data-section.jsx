@@ -1,0 +1,43 @@
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Panel } from '@/components/ui/panel';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { useAppInfo } from '@/hooks/use-app-info';
+import { useIsSyncing } from '@/hooks/use-is-syncing';
+import { usePreference } from '@/hooks/use-preferences';
+import { useRelativeTime } from '@/hooks/use-relative-time';
+import { useSync } from '@/hooks/use-sync';
+import { formatShortDate } from '@/lib/date';
+
+const BANNERS = {
+  offline: { icon: 'wifi-off', message: 'You’re offline. Connect to refresh.' },
+  failed: { icon: 'alert-circle', message: 'Couldn’t update everything. What’s saved is still here.' },
+};
+
+export function DataSection() {
+  const { notice, syncNow } = useSync();
+  const isSyncing = useIsSyncing();
+  const { snapshotDate } = useAppInfo();
+  const lastSyncText = useRelativeTime(usePreference('lastSyncAtMs'));
+  const statusText = lastSyncText ?? `Built-in data from ${formatShortDate(snapshotDate)}`;
+  return (
+    <>
+      <SectionHeading title="Data" />
+      <Panel>
+        <ListRow
+          leading={<IconTile name="refresh-cw" />}
+          title="Last updated"
+          subtitle={isSyncing ? 'Updating now…' : statusText}
+          trailing={
+            notice !== 'offline' && (
+              <Button variant="pill" label="Refresh" isBusy={isSyncing} onPress={syncNow} />
+            )
+          }
+        />
+        {notice && !isSyncing && <Banner {...BANNERS[notice]} className="mx-3.5 mb-3.5" />}
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+/** Returns the attribution sentences of the bundled data. */
+export function getSnapshotCredits() {
+  return require('@/data/metadata.json').credits;
+}
