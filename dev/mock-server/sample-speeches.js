@@ -5,8 +5,9 @@ import { groupByKey } from '@/lib/collections';
 import { addDaysToDate } from '@/lib/date';
 import { loadSnapshotRoster } from '@/store/snapshot';
 import { findMember } from './member-format';
+import { isSampleRecessDate } from './sample-recesses';
 
-/** A speech is `{ id, debateId, debateTitle, date, house, section, memberId, html }`. */
+/** A speech is `{ id, debateId, debateTitle, date, house, section, memberId, html, attribution? }`. */
 
 const HISTORY_DAY_COUNT = 240;
 const DEBATES_PER_DAY = 20;
@@ -54,14 +55,10 @@ const SPEECH_TEXTS = SAMPLE_TOPICS.map(buildSpeechTexts);
 const formatGuid = (group, serial) =>
   `${String(group).padStart(8, '0')}-0000-4000-8000-${String(serial).padStart(12, '0')}`;
 
-/** Returns Mondays to Thursdays before `today`, newest first, without the summer and Christmas recesses. */
+/** Returns Mondays to Thursdays before `today`, newest first, without the recesses. */
 export function listSampleSittingDates(today) {
   return Array.from({ length: HISTORY_DAY_COUNT }, (_, index) => addDaysToDate(today, -1 - index)).filter(
-    (date) => {
-      const monthAndDay = date.slice(5);
-      const isRecess = monthAndDay >= '12-18' || monthAndDay <= '01-04' || monthAndDay.startsWith('08');
-      return !isRecess && [1, 2, 3, 4].includes(getDay(parseISO(date)));
-    },
+    (date) => !isSampleRecessDate(date) && [1, 2, 3, 4].includes(getDay(parseISO(date))),
   );
 }
 

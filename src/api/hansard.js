@@ -2,13 +2,16 @@ import * as v from 'valibot';
 import { HOUSES } from '@/constants/houses';
 import { convertHtmlToExcerpt } from '@/lib/html-text';
 import { ApiError } from './api-error';
+import { buildOffsetPage } from './offset-page';
 import { CountSchema, DateSchema, IdSchema, OptionalTextSchema, parseBody, TextSchema } from './schema';
 
 /**
- * A contribution is `{ id, debateId, debateTitle, date, house, section, memberId, speakerName, html, excerpt }`.
+ * A contribution is `{ id, debateId, debateTitle, date, house, section, memberId, speakerName, attribution,
+ * html, excerpt }`.
  *
- * `id` and `debateId` are uppercase GUIDs. `section` is a venue such as 'Westminster Hall'. `section`, `memberId`
- * and `speakerName` can be null.
+ * `id` and `debateId` are uppercase GUIDs. `section` is a venue such as 'Westminster Hall'. `attribution` is
+ * the speaker as printed on the day, such as 'Naz Shah (Bradford West) (Lab)'. `section`, `memberId`, `speakerName`
+ * and `attribution` can be null.
  */
 
 // A row holds a whole speech, 5 kB on average and sometimes 60 kB.
@@ -74,6 +77,7 @@ export function parseContributionSearch(body) {
     section: row.Section,
     memberId: row.MemberId,
     speakerName: row.MemberName ?? row.AttributedTo,
+    attribution: row.AttributedTo,
     html: row.ContributionTextFull,
     excerpt: convertHtmlToExcerpt(row.ContributionTextFull),
   }));
@@ -93,6 +97,7 @@ function findContribution({ Overview, Items, ChildDebates }, contributionId) {
     section: Overview.Location,
     memberId: item.MemberId,
     speakerName: item.AttributedTo,
+    attribution: item.AttributedTo,
     html: item.Value,
     excerpt: convertHtmlToExcerpt(item.Value),
   };
@@ -121,9 +126,7 @@ export async function fetchContributionPage(
   };
   const body = await http.getJson('hansard', '/search/contributions/Spoken.json', { params, signal });
   const { contributions, totalCount } = parseContributionSearch(body);
-  const nextSkip = skip + contributions.length;
-  const hasMore = contributions.length > 0 && nextSkip < totalCount;
-  return { items: contributions, nextCursor: hasMore ? nextSkip : null, totalCount };
+  return buildOffsetPage(contributions, { skip, totalCount });
 }
 
 /** Hansard has no route for one contribution, so this requests its debate, which also names no member. */

@@ -1,7 +1,7 @@
 import { HOUSES } from '@/constants/houses';
 import { compareStrings } from '@/lib/collections';
 import { HttpError } from '../http-error';
-import { findMember, formatTimestamp } from '../member-format';
+import { findMember, formatParty, formatTimestamp } from '../member-format';
 import { selectPage } from '../paging';
 import { getSampleSpeeches } from '../sample-speeches';
 
@@ -29,12 +29,18 @@ function listSpeeches(state) {
   return state.addedSpeeches.concat(state.hasSampleSpeeches ? getSampleSpeeches(state.today) : []);
 }
 
+function formatAttribution(state, { memberId, attribution }) {
+  const member = findMember(state, memberId);
+  const qualifiers = [member.constituencyName, formatParty(state, member).abbreviation].filter(Boolean);
+  return attribution ?? [member.name, ...qualifiers.map((qualifier) => `(${qualifier})`)].join(' ');
+}
+
 function formatSearchRow(state, speech) {
   const { name } = findMember(state, speech.memberId);
   return {
     MemberName: name,
     MemberId: speech.memberId,
-    AttributedTo: name,
+    AttributedTo: formatAttribution(state, speech),
     ContributionExtId: speech.id,
     ContributionText: speech.html.slice(0, PREVIEW_LENGTH),
     ContributionTextFull: speech.html,
@@ -85,12 +91,12 @@ function getDebate({ params, state }) {
       House: HOUSES[house].name,
     },
     Navigator: [],
-    Items: speeches.map(({ id, memberId, html }) => ({
+    Items: speeches.map((speech) => ({
       ItemType: 'Contribution',
-      MemberId: memberId,
-      AttributedTo: findMember(state, memberId).name,
-      Value: html,
-      ExternalId: id,
+      MemberId: speech.memberId,
+      AttributedTo: formatAttribution(state, speech),
+      Value: speech.html,
+      ExternalId: speech.id,
     })),
     ChildDebates: [],
   };
