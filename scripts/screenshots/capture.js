@@ -37,6 +37,11 @@ export async function captureScenario({ browser, appOrigin, scenario, variant, o
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    // An error boundary logs the error that it catches; failed requests are part of some scenarios.
+    page.on('console', (message) => {
+      const isRequestError = message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isRequestError) pageErrors.push(new Error(message.text()));
+    });
     await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.addInitScript(configurePage, {
       devSettings: { mockOrigin: server.origin, nowMs: TEST_NOW_MS, isOffline: scenario.isOffline },

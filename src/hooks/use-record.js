@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { isNotFoundError } from '@/api/api-error';
-import { getSavedRecordQueryKey } from '@/services/saved-records';
+import { getRecordQueryKey, getSavedRecordQueryKey } from '@/services/saved-records';
 import { useRuntime } from './use-runtime';
 import { getStaleNotice, useIsOnline } from './use-sync';
 
@@ -65,7 +65,7 @@ export function useRecord({ key, fetchRecord, bundled = null, isStored = true, i
   const isOnline = useIsOnline();
   const saved = useSavedRecord(key, { isEnabled: isStored });
   const request = useQuery({
-    queryKey: ['record', key],
+    queryKey: getRecordQueryKey(key),
     queryFn: async ({ signal }) => {
       const value = await fetchRecord(runtime, { signal });
       if (isStored) runtime.recordCache.write(key, value);

@@ -1,6 +1,11 @@
 /** Bounds the size of a saved list; later items stay in memory only. */
 const MAX_SAVED_ITEM_COUNT = 500;
 
+/** The query that holds the fetched copy of `key`. */
+export function getRecordQueryKey(key) {
+  return ['record', key];
+}
+
 /** The query that mirrors the record cache's entry for `key`. */
 export function getSavedRecordQueryKey(key) {
   return ['saved', key];

@@ -7,9 +7,18 @@ const ROW_CLASSES = 'flex-row items-center gap-3 px-3.5 py-3';
 
 /**
  * `leading` and `trailing` are elements, and `children` appears under the subtitle. With `onPress` the whole row
- * is one button, and shows a chevron unless `trailing` is given.
+ * is one button, and by default shows a chevron unless `trailing` is given.
  */
-export function ListRow({ leading, title, subtitle, trailing, children, onPress, ...props }) {
+export function ListRow({
+  leading,
+  title,
+  subtitle,
+  trailing,
+  children,
+  onPress,
+  hasChevron = !trailing,
+  ...props
+}) {
   const content = (
     <>
       {leading}
@@ -26,7 +35,7 @@ export function ListRow({ leading, title, subtitle, trailing, children, onPress,
         </View>
         {trailing}
       </View>
-      {onPress && !trailing && <Icon name="chevron-right" size={18} tone="secondary" />}
+      {onPress && hasChevron && <Icon name="chevron-right" size={18} tone="secondary" />}
     </>
   );
 

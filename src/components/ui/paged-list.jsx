@@ -33,9 +33,10 @@ export function NextPageFooter({ query }) {
  * Renders the result of usePagedRecords as panel rows, in every state.
  *
  * `header` scrolls with the list, `empty` holds the props of the empty StateView, and `getSectionTitle(item)`
- * starts a new panel under a heading each time its result changes. Other props go to PendingView.
+ * starts a new panel under a heading each time its result changes. listProps go to
+ * ListBody, and other props to PendingView.
  */
-export function PagedList({ query, renderRow, header, empty, getSectionTitle, ...pendingProps }) {
+export function PagedList({ query, renderRow, header, empty, getSectionTitle, listProps, ...pendingProps }) {
   const items = query.data ?? NO_ITEMS;
   const isSectionBoundary = (item, neighbor) =>
     !neighbor || getSectionTitle?.(item) !== getSectionTitle?.(neighbor);
@@ -70,6 +71,7 @@ export function PagedList({ query, renderRow, header, empty, getSectionTitle, ..
         query.status === 'ready' ? <StateView {...empty} /> : <PendingView query={query} {...pendingProps} />
       }
       ListFooterComponent={items.length > 0 ? <NextPageFooter query={query} /> : null}
+      {...listProps}
     />
   );
 }

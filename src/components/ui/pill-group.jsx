@@ -1,5 +1,7 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useHaptics } from '@/hooks/use-device';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -8,8 +10,19 @@ const SELECTED_CLASSES = { commons: 'border-commons bg-commons', lords: 'border-
 /** A single choice from `options` (`[{ value, label }]`). It scrolls to the screen's edges inside the 16 pt margins. */
 export function PillGroup({ label, options, value, onChange, house = 'commons' }) {
   const haptics = useHaptics();
+  const scrollRef = useRef(null);
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const [centersByLabel, setCentersByLabel] = useState({});
+  const selectedCenter = centersByLabel[options.find((option) => option.value === value)?.label] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({ x: Math.max(0, selectedCenter - width / 2), animated: !isMotionReduced });
+  }, [selectedCenter, width, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       aria-label={label}
@@ -27,6 +40,9 @@ export function PillGroup({ label, options, value, onChange, house = 'commons' }
             role="tab"
             aria-selected={isSelected}
             className="justify-center"
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentersByLabel((centers) => ({ ...centers, [option.label]: layout.x + layout.width / 2 }))
+            }
             onPress={() => {
               haptics.playSelection();
               onChange(option.value);

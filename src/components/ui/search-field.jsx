@@ -5,8 +5,8 @@ import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { MAX_FONT_SCALE, Text } from './text';
 
-function getBorderClass({ errorMessage, isFocused }) {
-  if (errorMessage) return 'border-danger';
+function getBorderClass({ isInvalid, isFocused }) {
+  if (isInvalid) return 'border-danger';
   return isFocused ? 'border-link' : 'border-border';
 }
 
@@ -16,18 +16,22 @@ export function SearchField({
   icon = 'search',
   value,
   onChangeText,
+  onFocus,
   onBlur,
   errorMessage,
+  isInvalid = Boolean(errorMessage),
   className = '',
   ...props
 }) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const borderClass = getBorderClass({ errorMessage, isFocused });
+  const borderClass = getBorderClass({ isInvalid, isFocused });
 
   return (
     <View className={`gap-1.5 ${className}`}>
-      <View className={`flex-row items-center gap-2.5 rounded-control border bg-panel pl-3.5 ${borderClass}`}>
+      <View
+        className={`grow flex-row items-center gap-2.5 rounded-control border bg-panel pl-3.5 ${borderClass}`}
+      >
         <Icon name={icon} size={18} tone="secondary" />
         <TextInput
           aria-label={label}
@@ -42,7 +46,10 @@ export function SearchField({
           className="min-h-11 min-w-0 flex-1 py-2 font-regular text-[15px] text-foreground outline-none"
           value={value}
           onChangeText={onChangeText}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);
