@@ -7,6 +7,7 @@ import { compareDivisions, isVoteForSide } from '@/lib/division';
 import { loadSnapshotRoster } from '@/store/snapshot';
 import { getSnapshotDivision, listSnapshotDivisions } from '@/store/snapshot-divisions';
 import { buildMockDivision, listSittingMembers } from './division-records';
+import { isSampleRecessDate } from './sample-recesses';
 
 /** A year of divisions. Each depends only on its date, so an id means the same division after a restart. */
 
@@ -30,11 +31,6 @@ const QUESTIONS = [
 
 /** Returns a repeatable value from 0 to 99 for two integers. */
 const computePercentile = (first, second) => (((first * 7_919 + 13) * (second * 104_729 + 7)) % 10_007) % 100;
-
-function isRecess(date) {
-  const monthDay = date.slice(5);
-  return monthDay.startsWith('08') || monthDay >= '12-18' || monthDay <= '01-04';
-}
 
 function canVote({ status, partyId, isDeputySpeaker }) {
   return (
@@ -103,7 +99,7 @@ export function createSampleDivisions({ house, today }) {
   for (let dayOffset = 0; dayOffset < DAY_COUNT; dayOffset += 1) {
     const date = addDaysToDate(today, -dayOffset);
     const divisionCount = DAILY_COUNTS[house][getISODay(parseISO(date)) - 1];
-    if (!divisionCount || isRecess(date) || isBundledDate(date)) continue;
+    if (!divisionCount || isSampleRecessDate(date) || isBundledDate(date)) continue;
     const voters = listSittingMembers(members, { house, date });
     const firstId = IDS_PER_DAY * differenceInCalendarDays(parseISO(date), ID_EPOCH);
     for (let index = 0; index < divisionCount; index += 1) {

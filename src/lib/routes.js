@@ -2,6 +2,9 @@
 
 export const getMemberPath = (memberId) => `/member/${memberId}`;
 export const getDivisionPath = ({ house, id }) => `/division/${house}/${id}`;
+/** `group` is a party id, 'dissenters' or 'all'. */
+export const getDivisionVotersPath = (division, group) =>
+  `${getDivisionPath(division)}/voters?group=${group}`;
 export const getBillPath = (billId) => `/bill/${billId}`;
 export const getPetitionPath = (petitionId) => `/petition/${petitionId}`;
 

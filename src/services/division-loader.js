@@ -1,12 +1,10 @@
 import { fetchCommonsDivision } from '@/api/commons-votes';
 import { fetchLordsDivision } from '@/api/lords-votes';
-import { HOUR_MS } from '@/constants/time';
 import { addDaysToDate } from '@/lib/date';
 import { getSnapshotDivision } from '@/store/snapshot-divisions';
 
 // Parliament corrects the names in a division for some days after it.
 const CORRECTION_DAY_COUNT = 7;
-const RECHECK_INTERVAL_MS = 6 * HOUR_MS;
 
 const FETCHERS_BY_HOUSE = { commons: fetchCommonsDivision, lords: fetchLordsDivision };
 
@@ -17,20 +15,29 @@ export function fetchDivision({ http }, { house, id }, options) {
   return FETCHERS_BY_HOUSE[house](http, id, options);
 }
 
-function isSavedCopyCurrent({ value, savedAtMs }, clock) {
-  const isFinal = clock.getLondonDate(savedAtMs) > addDaysToDate(value.date, CORRECTION_DAY_COUNT);
-  return isFinal || clock.getNowMs() - savedAtMs < RECHECK_INTERVAL_MS;
+/** Returns whether a saved record was fetched today, or after the corrections to it had ended. */
+export function isSavedCopyCurrent({ value, savedAtMs }, clock) {
+  const savedDate = clock.getLondonDate(savedAtMs);
+  return savedDate === clock.getToday() || savedDate > addDaysToDate(value.date, CORRECTION_DAY_COUNT);
+}
+
+/** Returns whether `reference` is an official summary whose figures differ from those of `division`. */
+function hasDifferentCounts(reference, division) {
+  if (reference.ayeCount === undefined || reference.isProvisional) return false;
+  return reference.ayeCount !== division.ayeCount || reference.noCount !== division.noCount;
 }
 
 /**
- * Resolves to the division `{ house, id }`: the saved copy while it is current, else the fetched one, which it
- * saves. Offline or after a failed request it uses any saved or bundled copy, and rejects only when there is none.
+ * Resolves to the division for `reference`, which is `{ house, id }` or a summary: the saved copy while it is
+ * current, else the fetched one, which it saves. Offline or after a failed request it uses any saved or bundled
+ * copy, and rejects only when there is none.
  */
 export async function loadDivision(runtime, reference, options) {
   const { clock, connectionStore, recordCache } = runtime;
   const key = getDivisionKey(reference);
   const saved = await recordCache.read(key);
-  if (saved && isSavedCopyCurrent(saved, clock)) return saved.value;
+  if (saved && isSavedCopyCurrent(saved, clock) && !hasDifferentCounts(reference, saved.value))
+    return saved.value;
 
   const localCopy = saved?.value ?? getSnapshotDivision(reference);
   if (localCopy && !connectionStore.getState().isOnline) return localCopy;
