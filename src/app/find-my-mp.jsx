@@ -1,6 +1,7 @@
 import { Keyboard, View } from 'react-native';
 import { ConstituencyCard } from '@/components/constituency/constituency-card';
 import { ConstituencyPicker } from '@/components/constituency/constituency-picker';
+import { MyMpBenefits } from '@/components/constituency/my-mp-benefits';
 import { PostcodeForm } from '@/components/constituency/postcode-form';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -85,6 +86,7 @@ export default function FindMyMpScreen() {
             label={lookup ? 'Not your constituency? Choose from the list' : 'Choose from the list instead'}
             onPress={() => setLookup({ outcome: 'pickerRequested' })}
           />
+          {!lookup && <MyMpBenefits />}
         </ScrollBody>
       </View>
       {isPickerVisible && (

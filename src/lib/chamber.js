@@ -30,7 +30,7 @@ function listOccupants(roster, house) {
 }
 
 /** Returns `[{ party, name, seatCount }]`, largest first. Vacancies are one entry with a null party. */
-function countPartySeats(seats) {
+export function countPartySeats(seats) {
   return [...groupByKey(seats, ({ party }) => party?.id).values()]
     .map(([{ party }, ...otherSeats]) => ({
       party,

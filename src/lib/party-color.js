@@ -13,7 +13,7 @@ const NON_AFFILIATED_COLOR = '#7A8793';
 // Multiples of the golden angle keep the hues of consecutive party ids far apart.
 const GOLDEN_ANGLE_DEGREES = 137.508;
 
-const adjustedColors = new Map();
+const adjustedColors = { light: new Map(), dark: new Map() };
 
 function getBaseColor({ id, color }) {
   if (color) return color;
@@ -36,10 +36,10 @@ export function getPartyColor(party, scheme) {
   if (!party) return PALETTES[scheme].vacant;
   if (SPEAKER_PARTY_IDS.includes(party.id)) return PALETTES[scheme].foreground;
 
-  const cacheKey = `${scheme}:${party.color ?? party.id}`;
-  if (!adjustedColors.has(cacheKey))
-    adjustedColors.set(cacheKey, adjustLightness(getBaseColor(party), scheme));
-  return adjustedColors.get(cacheKey);
+  const cache = adjustedColors[scheme];
+  const cacheKey = party.color ?? party.id;
+  if (!cache.has(cacheKey)) cache.set(cacheKey, adjustLightness(getBaseColor(party), scheme));
+  return cache.get(cacheKey);
 }
 
 /** Returns white or near-black, whichever has more contrast against `backgroundColor`. */

@@ -1,7 +1,7 @@
 import { ShapePaths } from '@/components/chart/shape-paths';
+import { useSeatColors } from '@/components/chart/use-seat-colors';
 import { ZoomView } from '@/components/chart/zoom-view';
 import { HOUSES } from '@/constants/houses';
-import { useTheme } from '@/hooks/use-theme';
 import { buildCircleOutline } from '@/lib/shape-path';
 import { ChamberCaptions } from './chamber-captions';
 import { MySeatLabel, MySeatShapes } from './my-seat-marker';
@@ -24,13 +24,8 @@ function describeChart({ house, seats, partyCounts }, matches, mySeat) {
 
 /** `matches` holds the seats that keep their color, or is null without a search. mySeat is the ringed seat. */
 export function ChamberChart({ chamber, zoom, matches, mySeat, onSelectSeat }) {
-  const { colors, getPartyColor } = useTheme();
-  const { seats, seatRadius, partyCounts } = chamber;
-
-  const matchSet = matches && new Set(matches);
-  const colorsByParty = new Map(partyCounts.map(({ party }) => [party, getPartyColor(party)]));
-  const getSeatColor = (seat) =>
-    !matchSet || matchSet.has(seat) || seat === mySeat ? colorsByParty.get(seat.party) : colors.dimmed;
+  const { seats, seatRadius } = chamber;
+  const getSeatColor = useSeatColors(matches, mySeat);
   const seatShapes = (
     <ShapePaths points={seats} outline={buildCircleOutline(seatRadius)} getColor={getSeatColor} />
   );

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { KeyboardMatches } from '@/components/chart/keyboard-matches';
 import { ConstituencySheet } from '@/components/constituency/constituency-sheet';
 import { StaleBanner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
@@ -56,7 +57,9 @@ export function ChamberScreen({ house }) {
         ref={listRef}
         onRefresh={syncNow}
         sections={
-          result ? buildResultSections(house, result, selectSeat) : [buildPartySection(chamber, setQuery)]
+          result
+            ? buildResultSections(house, result, selectSeat)
+            : [buildPartySection(chamber.partyCounts, setQuery)]
         }
         ListHeaderComponent={
           <>
@@ -85,6 +88,7 @@ export function ChamberScreen({ house }) {
           </Text>
         }
       />
+      <KeyboardMatches matches={result?.matches} onSelect={selectSeat} />
       {vacantConstituencyId !== null && (
         <ConstituencySheet
           constituencyId={vacantConstituencyId}

@@ -18,7 +18,7 @@ function SeatRow({ seat, onPress }) {
 }
 
 /** The party list, for SectionListBody. `onSelectName(name)` searches for the party. */
-export function buildPartySection({ partyCounts }, onSelectName) {
+export function buildPartySection(partyCounts, onSelectName) {
   return {
     type: 'party',
     title: 'Parties',

@@ -35,7 +35,10 @@ export function ZoomView({ zoom, summary, items, hitRadius, onSelect, renderShap
 
   return (
     <View style={viewport}>
-      <GestureDetector gesture={Gesture.Race(zoomGesture, hold, tap)}>
+      <GestureDetector
+        gesture={Gesture.Race(zoomGesture, hold, tap)}
+        touchAction={isZoomed ? 'none' : 'pan-y'}
+      >
         <View
           accessible
           role="img"

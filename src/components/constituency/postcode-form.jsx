@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { FieldError, SearchField } from '@/components/ui/search-field';
 import { normalizePostcode } from '@/lib/postcode';
 
-const FORMAT_MESSAGE = 'That isn’t a full UK postcode. It should look like SW1A 1AA.';
+const FORMAT_MESSAGE = 'That isn’t a full UK postcode. It should look like SW1A\u00a01AA.';
 
 const PostcodeFormSchema = v.object({
   postcode: v.pipe(v.string(), v.transform(normalizePostcode), v.string(FORMAT_MESSAGE)),
