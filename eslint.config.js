@@ -67,7 +67,7 @@ module.exports = defineConfig([
   },
   ...Object.entries(FORBIDDEN_LAYERS).map(createLayerConfig),
   {
-    files: ['*.js', 'dev/**', 'scripts/**', 'bench/**', 'test/**'],
+    files: ['*.js', 'dev/**', 'plugins/**', 'scripts/**', 'bench/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**', 'bench/**'], languageOptions: { globals: globals.jest } },

@@ -7,6 +7,7 @@ module.exports = {
   ...config,
   name: 'Greenbench Dev',
   slug: 'greenbench-dev',
+  scheme: 'greenbench-dev',
   platforms: [...config.platforms, 'web'],
   ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
   android: { ...config.android, package: `${config.android.package}.dev` },
