@@ -1,4 +1,4 @@
-import { MIT_PARAGRAPHS, OFL_PARAGRAPHS } from './license-texts';
+import { BSD_PARAGRAPHS, MIT_PARAGRAPHS, OFL_PARAGRAPHS } from './license-texts';
 
 /** The notices that must ship inside the app. THIRD_PARTY_NOTICES.md lists the same copyright lines. */
 export const BUNDLED_LICENSES = [
@@ -58,5 +58,16 @@ export const BUNDLED_LICENSES = [
       { name: 'Zustand', copyright: 'Copyright (c) 2019 Paul Henschel' },
     ],
     paragraphs: MIT_PARAGRAPHS,
+  },
+  {
+    title: 'HTML parsing',
+    licenseName: 'BSD 2-Clause License',
+    notices: [
+      {
+        name: 'domelementtype, domhandler, domutils, entities',
+        copyright: 'Copyright (c) Felix Böhm. All rights reserved.',
+      },
+    ],
+    paragraphs: BSD_PARAGRAPHS,
   },
 ];
