@@ -40,7 +40,7 @@ function ClearSheet({ constituency, onClose }) {
   return (
     <Sheet
       title="Clear your MP?"
-      subtitle={`Greenbench will forget that your constituency is ${constituency.name}, and any alerts will stop.`}
+      subtitle={`${constituency.name} will no longer be set as your constituency, and any alerts will stop.`}
       onClose={onClose}
     >
       <Button
