@@ -41,6 +41,12 @@ export function getWeekYear(weekStart) {
   return getWeekEnd(weekStart).slice(0, 4);
 }
 
+/** Returns 'This week', 'Last week' or null. */
+export function getRelativeWeekName(weekStart, currentWeekStart) {
+  if (weekStart === currentWeekStart) return 'This week';
+  return addDaysToDate(weekStart, DAYS_PER_WEEK) === currentWeekStart ? 'Last week' : null;
+}
+
 /** 'Monday' */
 export function formatWeekday(date) {
   return format(parseISO(date), 'EEEE');

@@ -1,0 +1,61 @@
+import { HOUSES } from '@/constants/houses';
+import { formatShortDate } from './date';
+import { getResultLabel } from './division';
+import { formatQuantity, joinDetails } from './format';
+import { getBillPath, getDivisionPath, getPetitionPath } from './routes';
+
+/**
+ * item: { kind, refId, headline, body }
+ *
+ * `kind` is 'division', 'bill' or 'petition'. `refId` is the record's id as a string; a division's is 'house/id'.
+ */
+
+export const getDivisionRefId = ({ house, id }) => `${house}/${id}`;
+
+/** 'Aye 300, No 250', marked when the figures are counts of names. */
+export function formatDivisionCounts({ house, ayeCount, noCount, isProvisional }) {
+  const { ayeLabel, noLabel } = HOUSES[house];
+  return `${ayeLabel} ${ayeCount}, ${noLabel} ${noCount}${isProvisional ? ' (provisional)' : ''}`;
+}
+
+export function buildDivisionItem(division) {
+  return {
+    kind: 'division',
+    refId: getDivisionRefId(division),
+    headline: division.title,
+    body: joinDetails(
+      getResultLabel(division),
+      formatDivisionCounts(division),
+      `${HOUSES[division.house].name} ID ${division.id}`,
+    ),
+  };
+}
+
+export function buildBillItem({ billId, title, stageName, house, date }) {
+  return {
+    kind: 'bill',
+    refId: String(billId),
+    headline: title,
+    body: joinDetails(stageName, HOUSES[house]?.name, formatShortDate(date)),
+  };
+}
+
+/** `eventName` is what happened to `petition` on `date`, such as 'Debated'. */
+export function buildPetitionItem(petition, eventName, date) {
+  return {
+    kind: 'petition',
+    refId: String(petition.id),
+    headline: petition.title,
+    body: joinDetails(
+      `${eventName} ${formatShortDate(date)}`,
+      formatQuantity(petition.signatureCount, 'signature'),
+    ),
+  };
+}
+
+export function getDigestItemPath({ kind, refId }) {
+  if (kind === 'bill') return getBillPath(refId);
+  if (kind === 'petition') return getPetitionPath(refId);
+  const [house, id] = refId.split('/');
+  return getDivisionPath({ house, id });
+}
