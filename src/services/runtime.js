@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createHttpClient } from '@/api/http-client';
 import { MINUTE_MS } from '@/constants/time';
 import { createAlertStore } from '@/store/alert-store';
+import { createDigestStore } from '@/store/digest-store';
 import { createPreferencesStore } from '@/store/preferences-store';
 import { createRecordCache } from '@/store/record-cache';
 import { createRosterStore } from '@/store/roster-store';
@@ -29,6 +30,7 @@ async function createRuntime(services) {
     preferencesStore: createPreferencesStore(services),
     alertStore: createAlertStore(services),
     rosterStore: createRosterStore({ recordCache }),
+    digestStore: createDigestStore({ recordCache }),
     connectionStore: createStore(() => ({ isOnline: true })),
     toastStore: createStore(() => ({ toast: null })),
   };
@@ -40,6 +42,7 @@ async function createRuntime(services) {
     services.networkMonitor.fetchIsOnline(),
     runtime.preferencesStore.load(),
     runtime.rosterStore.load(),
+    runtime.digestStore.load(),
   ]);
   runtime.connectionStore.setState({ isOnline });
   return runtime;
