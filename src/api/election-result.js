@@ -3,6 +3,7 @@ import { ColorSchema, CountSchema, DateSchema, IdSchema, parseBody, TextSchema }
 
 const CandidateSchema = v.object({
   name: TextSchema,
+  rankOrder: CountSchema,
   votes: CountSchema,
   party: v.nullish(v.object({ id: IdSchema, name: TextSchema, backgroundColour: ColorSchema })),
 });
@@ -11,30 +12,35 @@ const ElectionResultSchema = v.object({
   value: v.object({
     electionDate: DateSchema,
     isGeneralElection: v.boolean(),
-    candidates: v.pipe(v.array(CandidateSchema), v.nonEmpty()),
+    majority: CountSchema,
+    turnout: v.pipe(CountSchema, v.minValue(1)),
+    candidates: v.array(CandidateSchema),
   }),
 });
 
+function convertCandidate({ name, votes, party }) {
+  return {
+    name,
+    voteCount: votes,
+    party: party ? { id: party.id, name: party.name, color: party.backgroundColour } : null,
+  };
+}
+
 /**
- * Returns `{ date, isByElection, majority, validVoteCount, candidates }`, with candidates by descending voteCount.
- * The majority is computed from the votes because the published figure can contain a typing error.
+ * Returns `{ date, isByElection, majority, validVoteCount, candidates }`, with candidates in rank order, or null
+ * when a rank is missing. A complete list gives the majority, because the published figure can be mistyped.
  */
 export function parseElectionResult(body) {
   const { value } = parseBody(ElectionResultSchema, body, 'Election result');
-  const candidates = value.candidates
-    .map(({ name, votes, party }) => ({
-      name,
-      voteCount: votes,
-      party: party ? { id: party.id, name: party.name, color: party.backgroundColour } : null,
-    }))
-    .sort((first, second) => second.voteCount - first.voteCount);
+  const ranked = [...value.candidates].sort((first, second) => first.rankOrder - second.rankOrder);
+  const isComplete = ranked.length > 1 && ranked.every(({ rankOrder }, index) => rankOrder <= index + 1);
 
   return {
     date: value.electionDate,
     isByElection: !value.isGeneralElection,
-    majority: candidates[0].voteCount - (candidates[1]?.voteCount ?? 0),
-    validVoteCount: candidates.reduce((sum, { voteCount }) => sum + voteCount, 0),
-    candidates,
+    majority: isComplete ? ranked[0].votes - ranked[1].votes : value.majority,
+    validVoteCount: value.turnout,
+    candidates: isComplete ? ranked.map(convertCandidate) : null,
   };
 }
 

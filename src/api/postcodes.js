@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { isNotFoundError } from './api-error';
-import { OptionalTextSchema, parseBody } from './schema';
+import { parseBody } from './schema';
 
 /** The pseudo-codes of the Channel Islands and the Isle of Man. */
 const CROWN_DEPENDENCY_CODES = ['L99999999', 'M99999999'];
 
 const PostcodeSchema = v.object({
-  result: v.object({ codes: v.object({ parliamentary_constituency: OptionalTextSchema }) }),
+  result: v.object({ codes: v.object({ parliamentary_constituency: v.nullable(v.string()) }) }),
 });
 
 /** Returns `{ onsCode, isCrownDependency }`; onsCode is null when the postcode has no constituency. */

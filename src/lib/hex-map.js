@@ -53,7 +53,7 @@ export function computeMapFrame(layout, viewport, inset) {
 const truncateWord = (word) =>
   word.length > MAX_LABEL_LINE_LENGTH ? `${word.slice(0, MAX_LABEL_LINE_LENGTH - 2)}…` : word;
 
-/** Returns a name that fits a hexagon, in at most three lines: 'Birmingham Hall Green and Moseley' ends in '…'. */
+/** Returns a name that fits a hexagon, in at most three lines. Whatever is omitted becomes '…'. */
 export function shortenConstituencyName(name) {
   const words = name
     .replace(/,/g, '')
