@@ -39,6 +39,7 @@ export function useRecordState({ request, fetched, saved, bundled, hasRefreshFai
   return {
     status: getStatus({ hasData: Boolean(copy), isReadingSaved: saved.isLoading, isOnline, request }),
     data: copy?.value,
+    isFetched: Boolean(fetched),
     asOf: copy?.asOf ?? null,
     notice: copy ? getStaleNotice(isOnline, hasRefreshFailed) : null,
     errorKind: request.error?.kind ?? null,

@@ -111,6 +111,7 @@ export function getVoteLabel(vote, house) {
     both: 'Voted in both lobbies',
     teller_aye: `${ayeLabel} (teller)`,
     teller_no: `${noLabel} (teller)`,
+    teller: 'Teller',
     absent: 'No vote recorded',
     unknown: 'Not known offline',
   }[vote];
