@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ContributionView } from '@/components/contribution/contribution-view';
 import { ProseSkeleton } from '@/components/contribution/prose-skeleton';
+import { PendingScreen } from '@/components/profile/pending-screen';
 import { OfficialLinkButton } from '@/components/ui/official-link-button';
-import { PendingView } from '@/components/ui/record-view';
 import { Screen } from '@/components/ui/screen';
-import { ScrollBody } from '@/components/ui/scroll-body';
 import { useContribution } from '@/hooks/use-contribution';
 import { getHansardUrl, parseContributionParameters } from '@/lib/contribution';
 
@@ -14,19 +13,11 @@ const NOT_FOUND = {
   message: 'The link may be mistyped, or Hansard may have revised this debate.',
 };
 
-function PendingScreen({ query }) {
-  return (
-    <Screen title={TITLE}>
-      <ScrollBody>
-        <PendingView query={query} skeleton={<ProseSkeleton />} notFound={NOT_FOUND} />
-      </ScrollBody>
-    </Screen>
-  );
-}
-
 function ReferencedContribution({ reference }) {
   const query = useContribution(reference);
-  if (query.status !== 'ready') return <PendingScreen query={query} />;
+  if (query.status !== 'ready') {
+    return <PendingScreen title={TITLE} query={query} notFound={NOT_FOUND} skeleton={<ProseSkeleton />} />;
+  }
   return (
     <Screen
       title={TITLE}
@@ -39,9 +30,6 @@ function ReferencedContribution({ reference }) {
 
 export default function ContributionScreen() {
   const reference = parseContributionParameters(useLocalSearchParams());
-  return reference ? (
-    <ReferencedContribution reference={reference} />
-  ) : (
-    <PendingScreen query={{ status: 'notFound' }} />
-  );
+  if (reference === null) return <PendingScreen title={TITLE} notFound={NOT_FOUND} />;
+  return <ReferencedContribution reference={reference} />;
 }

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { fetchContribution } from '@/api/hansard';
 import { getContributionKey, getContributionPath } from '@/lib/contribution';
+import { getRecordQueryKey } from '@/services/saved-records';
 import { useRecord } from './use-record';
 import { useRuntime } from './use-runtime';
 
@@ -19,7 +20,7 @@ export function useOpenContribution() {
 
   return (contribution) => {
     const key = getContributionKey(contribution);
-    queryClient.setQueryData(['record', key], { value: contribution, savedAtMs: clock.getNowMs() });
+    queryClient.setQueryData(getRecordQueryKey(key), { value: contribution, savedAtMs: clock.getNowMs() });
     recordCache.write(key, contribution);
     router.push(getContributionPath(contribution));
   };

@@ -2,10 +2,9 @@ import { formatMonth } from './date';
 import { joinDetails } from './format';
 
 const KIND_LABELS = {
-  party: 'Party or group',
+  party: 'Affiliation',
   government: 'Government',
   opposition: 'Opposition',
-  committee: 'Committee',
 };
 
 function formatPeriod({ startDate, endDate }, isCurrent) {

@@ -5,7 +5,7 @@ const BLOCK_TAGS = new Set(
 );
 const CELL_TAGS = new Set(['td', 'th']);
 const HIDDEN_TAGS = new Set(['script', 'style']);
-const CELL_SEPARATOR = ' | ';
+export const CELL_SEPARATOR = '|';
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
 // Hansard separates paragraphs with a blank line and no tag.
@@ -36,7 +36,7 @@ function stripMarkup(html) {
       if (BLOCK_TAGS.has(name) || name === 'tr') appendBoundary();
       if (name === 'li') output += '• ';
       if (name === 'tr' && rowDepth++ === 0) cellCount = 0;
-      if (CELL_TAGS.has(name) && cellCount++ > 0) output += CELL_SEPARATOR;
+      if (CELL_TAGS.has(name) && cellCount++ > 0) output += ` ${CELL_SEPARATOR} `;
     },
     ontext(text) {
       const parent = getParentTag();

@@ -1,28 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ProfileHeader } from '@/components/member/profile-header';
-import { OfficialLinkButton } from '@/components/ui/official-link-button';
-import { Screen } from '@/components/ui/screen';
-import { ScrollBody } from '@/components/ui/scroll-body';
-import { StateView } from '@/components/ui/state-view';
-import { useMemberProfile } from '@/hooks/use-member';
-import { getMemberWebUrl } from '@/lib/member';
+import { MemberProfile } from '@/components/profile/member-profile';
+import { PendingScreen } from '@/components/profile/pending-screen';
+import { ProfileSkeleton } from '@/components/profile/profile-skeleton';
+import { useMember } from '@/hooks/use-member';
 import { parseRouteId } from '@/lib/routes';
 
+const NOT_FOUND = { title: 'Member not found', message: 'Parliament has no record of this member.' };
+
+function IdentifiedMember({ memberId }) {
+  const query = useMember(memberId);
+  if (query.status === 'ready') return <MemberProfile memberQuery={query} />;
+  return <PendingScreen query={query} notFound={NOT_FOUND} skeleton={<ProfileSkeleton />} />;
+}
+
 export default function MemberScreen() {
-  const profile = useMemberProfile(parseRouteId(useLocalSearchParams().id));
-  return (
-    <Screen headerRight={profile && <OfficialLinkButton url={getMemberWebUrl(profile.member.id)} />}>
-      <ScrollBody>
-        {profile ? (
-          <ProfileHeader {...profile} />
-        ) : (
-          <StateView
-            icon="help-circle"
-            title="Member not found"
-            message="Parliament has no record of this member."
-          />
-        )}
-      </ScrollBody>
-    </Screen>
-  );
+  const memberId = parseRouteId(useLocalSearchParams().id);
+  if (memberId === null) return <PendingScreen notFound={NOT_FOUND} />;
+  return <IdentifiedMember key={memberId} memberId={memberId} />;
 }

@@ -5,17 +5,24 @@ import { Text } from '@/components/ui/text';
 import { useWriteToMember } from '@/hooks/use-member';
 import { useMemberPhotoUrl } from '@/hooks/use-member-photo-url';
 import { useMyMp } from '@/hooks/use-roster';
-import { formatMonth } from '@/lib/date';
+import { formatLongDate, formatMonth } from '@/lib/date';
 import { formatMajorityPercent } from '@/lib/election';
 import { formatCount, joinDetails } from '@/lib/format';
 import { describeMember, getStatusLabel } from '@/lib/member';
 import { Avatar } from './avatar';
+import { FollowButton } from './follow-button';
 import { PartyPanel } from './party-panel';
 
-export function ProfileHeader({ member, email, electionResult }) {
+function describeTenure({ startDate, endDate }) {
+  return endDate ? `${formatMonth(startDate)} to ${formatMonth(endDate)}` : `Since ${formatMonth(startDate)}`;
+}
+
+/** `savedDate` is the date of the details when they could not be refreshed, else null. */
+export function ProfileHeader({ member, email, electionResult, savedDate }) {
   const photoUrl = useMemberPhotoUrl(member.id);
-  const isMyMp = useMyMp()?.id === member.id;
+  const isMyMp = useMyMp()?.id === member.id && member.status !== 'former';
   const writeToMember = useWriteToMember();
+  const statusLabel = getStatusLabel(member);
 
   return (
     <PartyPanel party={member.party}>
@@ -28,12 +35,18 @@ export function ProfileHeader({ member, email, electionResult }) {
           <Text variant="caption">{describeMember(member)}</Text>
           <Text variant="caption" tone="secondary">
             {joinDetails(
-              `Since ${formatMonth(member.startDate)}`,
+              describeTenure(member),
               member.isDeputySpeaker && 'Deputy Speaker',
-              getStatusLabel(member),
               isMyMp && 'Your MP',
             )}
           </Text>
+          {statusLabel && (
+            <View className="mt-1 self-start rounded-xl bg-warning px-2.5 py-1">
+              <Text variant="footnoteStrong" tone="warningText">
+                {statusLabel}
+              </Text>
+            </View>
+          )}
         </View>
       </View>
       {electionResult && (
@@ -45,14 +58,25 @@ export function ProfileHeader({ member, email, electionResult }) {
           <StatTile value={formatMajorityPercent(electionResult)} label="of valid votes" />
         </View>
       )}
-      {email ? (
-        <Button
-          variant={member.house}
-          icon="mail"
-          label={`Write to ${member.name}`}
-          onPress={() => writeToMember(member, email)}
-        />
-      ) : null}
+      {(email !== null || isMyMp) && (
+        <View className="flex-row flex-wrap gap-2">
+          {email !== null && (
+            <Button
+              variant={member.house}
+              icon="mail"
+              label={`Write to ${member.name}`}
+              className="max-w-full grow-[3]"
+              onPress={() => writeToMember(member, email)}
+            />
+          )}
+          {isMyMp && <FollowButton />}
+        </View>
+      )}
+      {savedDate && (
+        <Text variant="footnote" tone="secondary" className="text-center">
+          {`Details as of ${formatLongDate(savedDate)}`}
+        </Text>
+      )}
     </PartyPanel>
   );
 }

@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import { HOUSE_NUMBERS } from './members';
+import { CountSchema, DateSchema, IdSchema, parseBody, TextSchema } from './schema';
+
+const PAGE_SIZE = 20;
+
+const VotingSchema = v.object({
+  totalResults: CountSchema,
+  items: v.array(
+    v.object({
+      value: v.object({
+        id: IdSchema,
+        date: DateSchema,
+        divisionNumber: IdSchema,
+        title: TextSchema,
+        inAffirmativeLobby: v.boolean(),
+        inNegativeLobby: v.boolean(),
+        actedAsTeller: v.boolean(),
+      }),
+    }),
+  ),
+});
+
+function convertVote({ inAffirmativeLobby, inNegativeLobby, actedAsTeller }) {
+  if (inAffirmativeLobby && inNegativeLobby) return 'both';
+  if (inAffirmativeLobby) return actedAsTeller ? 'teller_aye' : 'aye';
+  if (inNegativeLobby) return actedAsTeller ? 'teller_no' : 'no';
+  return actedAsTeller ? 'teller' : 'absent';
+}
+
+/** Returns `{ votes: [{ division: { id, house, number, date, title }, vote }], totalCount }`. */
+export function parsePeerVotes(body) {
+  const { items, totalResults } = parseBody(VotingSchema, body, 'Member voting');
+  const votes = items.map(({ value }) => ({
+    division: {
+      id: value.id,
+      house: 'lords',
+      number: value.divisionNumber,
+      date: value.date,
+      title: value.title,
+    },
+    vote: convertVote(value),
+  }));
+  return { votes, totalCount: totalResults };
+}
+
+/**
+ * Returns `{ items, nextCursor, totalCount }` for pageNumber, counted from 1. The Members API serves this in small
+ * rows, where the Lords Votes API would send 70 kB for each division.
+ */
+export async function fetchPeerVotePage(http, { memberId, pageNumber }, { signal } = {}) {
+  const options = { params: { house: HOUSE_NUMBERS.lords, page: pageNumber }, signal };
+  const { votes, totalCount } = parsePeerVotes(
+    await http.getJson('members', `/Members/${memberId}/Voting`, options),
+  );
+  const hasMore = votes.length > 0 && pageNumber * PAGE_SIZE < totalCount;
+  return { items: votes, totalCount, nextCursor: hasMore ? pageNumber + 1 : null };
+}
