@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -18,3 +19,6 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 
 // The real sheet opens and closes only after a native layout pass.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
+// The preset's ScrollView has no native tag, which Reanimated needs to follow a list's scroll offset.
+ScrollView.prototype.getScrollableNode = () => 1;
