@@ -5,6 +5,7 @@ export const HEMICYCLE_CENTER = { x: HEMICYCLE_WIDTH / 2, y: HEMICYCLE_WIDTH / 2
 const OUTER_RADIUS = 4_880;
 const INNER_RADIUS = 1_800;
 const SEAT_RADIUS_PER_SPACING = 0.42;
+const SEATS_PER_BUCKET = 4;
 const MAX_SEAT_RADIUS = HEMICYCLE_WIDTH / 2 - OUTER_RADIUS;
 
 /** Returns the row radii whose separation is closest to the distance between neighbors within a row. */
@@ -30,6 +31,16 @@ function computeRowSeatCounts(seatCount, radii) {
   });
 }
 
+/** A bucket sort. Angles are evenly distributed, so it is linear; Hermes's own sort is slow on presorted runs. */
+function sortByAngle(seats) {
+  const bucketCount = Math.ceil(seats.length / SEATS_PER_BUCKET);
+  const buckets = Array.from({ length: bucketCount + 1 }, () => []);
+  for (const seat of seats) buckets[Math.round((bucketCount * seat.angle) / Math.PI)].push(seat);
+  return buckets.flatMap((bucket) =>
+    bucket.sort((first, second) => first.angle - second.angle || second.radius - first.radius),
+  );
+}
+
 /**
  * Returns `{ seatRadius, positions: [{ x, y }] }` for a hemicycle around HEMICYCLE_CENTER, in integer chart units.
  * Positions are ordered by angle from left to right, so consecutive indexes form a wedge.
@@ -47,11 +58,10 @@ export function computeSeatLayout(seatCount) {
       seats.push({ radius, angle: rowSeatCount === 1 ? Math.PI / 2 : index * angleStep });
     }
   });
-  seats.sort((first, second) => first.angle - second.angle || second.radius - first.radius);
 
   return {
     seatRadius: Math.min(MAX_SEAT_RADIUS, Math.floor(minSpacing * SEAT_RADIUS_PER_SPACING)),
-    positions: seats.map(({ radius, angle }) => ({
+    positions: sortByAngle(seats).map(({ radius, angle }) => ({
       x: Math.round(HEMICYCLE_CENTER.x - radius * Math.cos(angle)),
       y: Math.round(HEMICYCLE_CENTER.y - radius * Math.sin(angle)),
     })),

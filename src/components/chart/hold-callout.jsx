@@ -1,37 +1,31 @@
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AnimatedText } from '@/components/ui/animated-text';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import { composeTransforms, transformPoint } from '@/lib/zoom';
 
 const MAX_WIDTH = 300;
 const HEIGHT = 46;
 const EDGE_MARGIN = 4;
 const FINGER_CLEARANCE = 36;
 const RING_SIZE = 44;
+const ORIGIN = { x: 0, y: 0 };
 
 /** Names the target under a held finger, above that finger. It moves and changes text with no React render. */
-export function HoldCallout({ zoom: { viewport, fit, liveZoom }, heldTarget }) {
+export function HoldCallout({ viewport, held: { point, title, subtitle } }) {
   const { colors } = useTheme();
   const width = Math.min(MAX_WIDTH, viewport.width - 2 * EDGE_MARGIN);
-  const title = useDerivedValue(() => heldTarget.get()?.title ?? '');
-  const subtitle = useDerivedValue(() => heldTarget.get()?.subtitle ?? '');
-
-  const heldPoint = useDerivedValue(() =>
-    transformPoint(composeTransforms(liveZoom.get(), fit), heldTarget.get() ?? { x: 0, y: 0 }),
-  );
 
   const ringStyle = useAnimatedStyle(() => {
-    const { x, y } = heldPoint.get();
-    return { opacity: heldTarget.get() ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
+    const { x, y } = point.get() ?? ORIGIN;
+    return { opacity: point.get() ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
   });
   const calloutStyle = useAnimatedStyle(() => {
-    const { x, y } = heldPoint.get();
+    const { x, y } = point.get() ?? ORIGIN;
     const translateX = Math.min(viewport.width - width - EDGE_MARGIN, Math.max(EDGE_MARGIN, x - width / 2));
     const translateY =
       y > HEIGHT ? Math.max(EDGE_MARGIN, y - FINGER_CLEARANCE - HEIGHT) : y + FINGER_CLEARANCE;
-    return { opacity: heldTarget.get() ? 1 : 0, transform: [{ translateX }, { translateY }] };
+    return { opacity: point.get() ? 1 : 0, transform: [{ translateX }, { translateY }] };
   });
 
   return (

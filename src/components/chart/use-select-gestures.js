@@ -3,18 +3,22 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useHaptics } from '@/hooks/use-device';
 import { findTouchedSeatIndex } from '@/lib/hit-test';
-import { composeTransforms } from '@/lib/zoom';
+import { composeTransforms, transformPoint } from '@/lib/zoom';
 
 const HOLD_DURATION_MS = 280;
 const MAX_TAP_DISTANCE = 10;
 
 /**
- * Returns `{ tap, hold, heldTarget }`. A tap, or the release of a hold, calls `onSelect(index)` with the nearest of
- * `targets`. During a hold, the shared value heldTarget is the target under the finger; otherwise it is null.
+ * Returns `{ tap, hold, held }`. A tap, or the release of a hold, calls `onSelect(index)` with the nearest of
+ * `targets`. `held` has shared values for the target under a held finger: its `title`, its `subtitle`, and its
+ * screen `point`, which is null when there is none.
  */
 export function useSelectGestures({ zoom: { fit, liveZoom }, targets, hitRadius, onSelect }) {
   const { playSelection } = useHaptics();
-  const heldTarget = useSharedValue(null);
+  const heldIndex = useSharedValue(-1);
+  const point = useSharedValue(null);
+  const title = useSharedValue('');
+  const subtitle = useSharedValue('');
 
   function findTargetIndex(event) {
     'worklet';
@@ -27,12 +31,21 @@ export function useSelectGestures({ zoom: { fit, liveZoom }, targets, hitRadius,
     if (isSuccessful && index !== -1) scheduleOnRN(onSelect, index);
   }
 
+  function setHeldIndex(index) {
+    'worklet';
+    if (index === heldIndex.get()) return;
+    heldIndex.set(index);
+    const target = targets[index];
+    point.set(target ? transformPoint(composeTransforms(liveZoom.get(), fit), target) : null);
+    if (!target) return;
+    title.set(target.title);
+    subtitle.set(target.subtitle);
+    scheduleOnRN(playSelection);
+  }
+
   function handleHoldMove(event) {
     'worklet';
-    const target = targets[findTargetIndex(event)] ?? null;
-    if (target === heldTarget.get()) return;
-    heldTarget.set(target);
-    if (target) scheduleOnRN(playSelection);
+    setHeldIndex(findTargetIndex(event));
   }
 
   const tap = Gesture.Tap().withTestId('tap').maxDistance(MAX_TAP_DISTANCE).onEnd(handleRelease);
@@ -45,8 +58,8 @@ export function useSelectGestures({ zoom: { fit, liveZoom }, targets, hitRadius,
     .onEnd(handleRelease)
     .onFinalize(() => {
       'worklet';
-      heldTarget.set(null);
+      setHeldIndex(-1);
     });
 
-  return { tap, hold, heldTarget };
+  return { tap, hold, held: { point, title, subtitle } };
 }

@@ -24,7 +24,7 @@ export function ZoomView({ zoom, summary, items, hitRadius, onSelect, renderShap
     [items],
   );
   const zoomGesture = useZoomGesture(zoom);
-  const { tap, hold, heldTarget } = useSelectGestures({
+  const { tap, hold, held } = useSelectGestures({
     zoom,
     targets,
     hitRadius,
@@ -55,7 +55,7 @@ export function ZoomView({ zoom, summary, items, hitRadius, onSelect, renderShap
         </View>
       </GestureDetector>
       <ZoomControls zoom={zoom} />
-      <HoldCallout zoom={zoom} heldTarget={heldTarget} />
+      <HoldCallout viewport={viewport} held={held} />
     </View>
   );
 }
