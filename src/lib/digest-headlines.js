@@ -1,6 +1,5 @@
 import { HOUSES } from '@/constants/houses';
 import { findMainStage } from './bill';
-import { formatShortDate } from './date';
 import { buildBillItem, buildDivisionItem, formatDivisionCounts } from './digest-item';
 import { classifyDivision } from './division-question';
 import { joinDetails } from './format';
@@ -18,7 +17,7 @@ function buildActHeadline(sitting) {
   return {
     ...buildBillItem(sitting),
     headline: `${sitting.title} became law`,
-    body: `Royal Assent on ${formatShortDate(sitting.date)}`,
+    body: `Royal Assent on ${sitting.dateLabel}`,
   };
 }
 
@@ -45,7 +44,7 @@ function buildThirdReadingHeadline(sitting) {
   return {
     ...buildBillItem(sitting),
     headline: `${sitting.title} reached third reading`,
-    body: `In the ${HOUSES[sitting.house].name} on ${formatShortDate(sitting.date)}`,
+    body: `In the ${HOUSES[sitting.house].name} on ${sitting.dateLabel}`,
   };
 }
 

@@ -1,5 +1,4 @@
 import { HOUSES } from '@/constants/houses';
-import { formatShortDate } from './date';
 import { getResultLabel } from './division';
 import { formatQuantity, joinDetails } from './format';
 import { getBillPath, getDivisionPath, getPetitionPath } from './routes';
@@ -31,25 +30,22 @@ export function buildDivisionItem(division) {
   };
 }
 
-export function buildBillItem({ billId, title, stageName, house, date }) {
+export function buildBillItem({ billId, title, stageName, house, dateLabel }) {
   return {
     kind: 'bill',
     refId: String(billId),
     headline: title,
-    body: joinDetails(stageName, HOUSES[house]?.name, formatShortDate(date)),
+    body: joinDetails(stageName, HOUSES[house]?.name, dateLabel),
   };
 }
 
-/** `eventName` is what happened to `petition` on `date`, such as 'Debated'. */
-export function buildPetitionItem(petition, eventName, date) {
+/** `eventText` is what happened to `petition`, such as 'Debated 7 Sep 2026'. */
+export function buildPetitionItem(petition, eventText) {
   return {
     kind: 'petition',
     refId: String(petition.id),
     headline: petition.title,
-    body: joinDetails(
-      `${eventName} ${formatShortDate(date)}`,
-      formatQuantity(petition.signatureCount, 'signature'),
-    ),
+    body: joinDetails(eventText, formatQuantity(petition.signatureCount, 'signature')),
   };
 }
 

@@ -1,11 +1,12 @@
 import { MAIN_STAGES } from '@/constants/bill-stages';
 import { findMainStage, isProgressSitting } from './bill';
 import { compareStrings, deduplicateByKey } from './collections';
+import { formatShortDate } from './date';
 import { buildHeadlines } from './digest-headlines';
 import { buildBillItem, buildDivisionItem, buildPetitionItem, getDivisionRefId } from './digest-item';
 import { compareDivisions, getDivisionSummary } from './division';
 import { selectKeyDivisions } from './key-divisions';
-import { getWeekEnd } from './week';
+import { getWeekEnd, listWeekDates } from './week';
 
 /**
  * digest: { weekStart, weekEnd, source, asOf, generatedAtMs, isRecess, partialSources, failedSources,
@@ -33,14 +34,20 @@ function selectBillSittings(sittings, asOf) {
   );
 }
 
-function buildPetitionItems(petitions, isInWeek) {
+/** Maps each date of the week up to `asOf` to its text. Formatting a date is the slowest step of an item. */
+function buildDateLabels(weekStart, asOf) {
+  const dates = listWeekDates(weekStart).filter((date) => date <= asOf);
+  return new Map(dates.map((date) => [date, formatShortDate(date)]));
+}
+
+function buildPetitionItems(petitions, dateLabels) {
   return deduplicateByKey(petitions)
-    .filter(({ debateDate, responseDate }) => isInWeek(debateDate) || isInWeek(responseDate))
+    .filter(({ debateDate, responseDate }) => dateLabels.has(debateDate) || dateLabels.has(responseDate))
     .sort((first, second) => second.signatureCount - first.signatureCount)
     .map((petition) =>
-      isInWeek(petition.debateDate)
-        ? buildPetitionItem(petition, 'Debated', petition.debateDate)
-        : buildPetitionItem(petition, 'Government responded', petition.responseDate),
+      dateLabels.has(petition.debateDate)
+        ? buildPetitionItem(petition, `Debated ${dateLabels.get(petition.debateDate)}`)
+        : buildPetitionItem(petition, `Government responded ${dateLabels.get(petition.responseDate)}`),
     );
 }
 
@@ -65,25 +72,22 @@ export function buildWeeklyDigest({
   partialSources = [],
   failedSources = [],
 }) {
-  const weekEnd = getWeekEnd(weekStart);
-  const isInWeek = (date) => date !== null && weekStart <= date && date <= weekEnd && date <= asOf;
+  const dateLabels = buildDateLabels(weekStart, asOf);
+  const isInWeek = ({ date }) => dateLabels.has(date);
 
-  const weekDivisions = divisions
-    .filter(({ date }) => isInWeek(date))
-    .map(getDivisionSummary)
-    .sort(compareDivisions);
+  const weekDivisions = divisions.filter(isInWeek).map(getDivisionSummary).sort(compareDivisions);
   const keyDivisions = selectKeyDivisions(weekDivisions);
-  const weekSittings = selectBillSittings(
-    billSittings.filter(({ date }) => isInWeek(date)),
-    asOf,
-  );
+  const weekSittings = selectBillSittings(billSittings.filter(isInWeek), asOf).map((sitting) => ({
+    ...sitting,
+    dateLabel: dateLabels.get(sitting.date),
+  }));
   const allCommonsDivisions = isSourceComplete({ partialSources, failedSources }, 'commons')
     ? weekDivisions.filter(({ house }) => house === 'commons')
     : [];
 
   return {
     weekStart,
-    weekEnd,
+    weekEnd: getWeekEnd(weekStart),
     source,
     asOf,
     generatedAtMs,
@@ -95,7 +99,7 @@ export function buildWeeklyDigest({
     items: [
       ...keyDivisions.map(buildDivisionItem),
       ...weekSittings.map(buildBillItem),
-      ...buildPetitionItems(petitions, isInWeek),
+      ...buildPetitionItems(petitions, dateLabels),
     ],
   };
 }
