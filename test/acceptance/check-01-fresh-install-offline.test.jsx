@@ -1,11 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { formatLongDate } from '@/lib/date';
 import { getDigestItemPath } from '@/lib/digest-item';
 import { formatWeekRange } from '@/lib/week';
-import { listDigestItems } from '@/lib/weekly-digest';
+import { findItemDivision, listDigestItems } from '@/lib/weekly-digest';
 import { loadSnapshotDigests } from '@/store/digest-store';
 import { createFakeStorage } from '../fakes/fake-storage';
 import { flushUpdates, renderApp } from '../support/render-app';
+import { pressButton, selectWeek } from '../support/this-week-actions';
+import { findBundledVotingWeek } from '../support/week-scenarios';
 
 const [bundled] = loadSnapshotDigests();
 
@@ -30,10 +32,11 @@ test('shows the bundled digest with its "as of" date', async () => {
 
 test('opens a key division with no request', async () => {
   const { server, getPathname } = await launchInAirplaneMode();
-  const [item] = listDigestItems(bundled, 'division');
+  const digest = findBundledVotingWeek();
+  const [item] = listDigestItems(digest, 'division');
+  await selectWeek(digest.weekStart);
 
-  fireEvent.press(screen.getAllByText(new RegExp(`ID ${item.refId.split('/')[1]}`)).at(-1));
-  await flushUpdates();
+  await pressButton(new RegExp(`ID ${findItemDivision(digest, item).id}\\b`));
 
   expect(getPathname()).toBe(getDigestItemPath(item));
   expect(server.requests).toEqual([]);

@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates, renderApp } from '../support/render-app';
+import { launchAfterSync, pressButton } from '../support/this-week-actions';
+import { addDecidedDivision } from '../support/week-scenarios';
+
+function addFiveDivisions(state) {
+  for (const subject of ['harbours', 'canals', 'libraries', 'allotments', 'lighthouses']) {
+    addDecidedDivision(state, { title: `Sample motion on the funding and upkeep of ${subject}` });
+  }
+}
 
 async function openShareSheet() {
-  const { services } = await renderApp();
-  fireEvent.press(screen.getByRole('button', { name: 'Share the week' }));
-  await flushUpdates();
+  const { services } = await launchAfterSync(addFiveDivisions);
+  await pressButton('Share the week');
   const parts = screen.getAllByTestId('share-part').map(({ props }) => props.children);
   return { parts, shareText: services.shareSheet.shareText };
 }

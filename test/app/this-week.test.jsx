@@ -1,42 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addDaysToDate } from '@/lib/date';
 import { getNonVotingReason } from '@/lib/non-voting-reason';
 import { formatWeekRange } from '@/lib/week';
-import { syncRecentDigests } from '@/services/digest-sync';
 import { loadSnapshotDigests } from '@/store/digest-store';
 import { HEXHAM, HEXHAM_MP, SPEAKER } from '../support/known-records';
-import { flushUpdates, renderApp } from '../support/render-app';
+import { renderApp } from '../support/render-app';
 import { createTestRuntime } from '../support/test-runtime';
-import { TEST_TODAY } from '../support/test-time';
-import { addDecidedDivision, addRecess, clearActivity, LAST_WEEK_START } from '../support/week-scenarios';
+import { launchAfterSync, pressButton, selectWeek } from '../support/this-week-actions';
+import {
+  addDecidedDivision,
+  addRecess,
+  findBundledVotingWeek,
+  LAST_WEEK_START,
+} from '../support/week-scenarios';
 
 const EARLIER_WEEK_START = addDaysToDate(LAST_WEEK_START, -7);
 const WITH_MP = { myConstituencyId: HEXHAM.id };
-const PICKER_NAME = /Choose a week$/;
-
-/** Syncs the digests for the state that `setUpState(state, samples)` makes, then launches with an empty request log. */
-async function launchAfterSync(setUpState, { preferences, isOnline, faults = [] } = {}) {
-  const { runtime, server } = await createTestRuntime({ preferences });
-  const samples = { ...server.state };
-  clearActivity(server.state);
-  setUpState(server.state, samples);
-  await syncRecentDigests(runtime);
-  server.requests.length = 0;
-  faults.forEach(server.faults.add);
-  const app = await renderApp({ server, storage: runtime.storage, isOnline });
-  await flushUpdates();
-  return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await flushUpdates();
-}
-
-async function selectWeek(weekStart) {
-  await pressButton(PICKER_NAME);
-  await pressButton(new RegExp(`^${formatWeekRange(weekStart)}`));
-}
 
 const addLastWeekDivision = (state) =>
   addDecidedDivision(state, { date: LAST_WEEK_START, title: 'Sample motion' });
@@ -160,6 +139,8 @@ describe('my MP', () => {
   test('is read from the bundled votes offline', async () => {
     await renderApp({ preferences: WITH_MP, isOnline: false });
 
+    await selectWeek(findBundledVotingWeek().weekStart);
+
     expect(await screen.findByText('Show each vote')).toBeOnTheScreen();
   });
 });
@@ -211,7 +192,7 @@ describe('the week picker', () => {
 
 test('a long list of bills expands', async () => {
   await launchAfterSync((state, { bills }) => {
-    const stages = [{ stageId: 6, dates: [addDaysToDate(TEST_TODAY, -7)] }];
+    const stages = [{ stageId: 6, dates: [LAST_WEEK_START] }];
     state.bills = bills.slice(0, 8).map((bill) => ({ ...bill, stages }));
   });
 

@@ -1,5 +1,7 @@
 import { addDaysToDate } from '@/lib/date';
 import { getWeekEnd, getWeekStart } from '@/lib/week';
+import { listHouseDivisions } from '@/lib/weekly-digest';
+import { loadSnapshotDigests } from '@/store/digest-store';
 import { addDivision } from '../../dev/mock-server/division-records';
 import { TEST_TODAY } from './test-time';
 
@@ -7,6 +9,11 @@ import { TEST_TODAY } from './test-time';
 
 export const CURRENT_WEEK_START = getWeekStart(TEST_TODAY);
 export const LAST_WEEK_START = addDaysToDate(CURRENT_WEEK_START, -7);
+
+/** The newest bundled week may have bills only, depending on the day of the last snapshot refresh. */
+export function findBundledVotingWeek() {
+  return loadSnapshotDigests().find((digest) => listHouseDivisions(digest, 'commons').length > 0);
+}
 
 /** Removes every division, bill, petition and recess. */
 export function clearActivity(state) {

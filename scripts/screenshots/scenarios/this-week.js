@@ -7,13 +7,14 @@ import {
   clearActivity,
   clearCurrentWeek,
   CURRENT_WEEK_START,
+  findBundledVotingWeek,
 } from '../../../test/support/week-scenarios';
 
 const FIRST_LAUNCH = { lastSyncAtMs: null };
 const WITH_MP = { myConstituencyId: HEXHAM.id };
 const SYNCED_WITH_MP = { path: '/', preferences: { ...FIRST_LAUNCH, ...WITH_MP } };
 
-const [newestBundled, olderBundled] = loadSnapshotDigests();
+const [newestBundled] = loadSnapshotDigests();
 const [UNSAVED_WEEK_START] = listWeekStarts(CURRENT_WEEK_START, 12)
   .filter((weekStart) => !loadSnapshotDigests().some((digest) => digest.weekStart === weekStart))
   .slice(-1);
@@ -53,7 +54,7 @@ export const scenarios = [
     path: '/',
     preferences: WITH_MP,
     isOffline: true,
-    interact: selectWeek(olderBundled.weekStart),
+    interact: selectWeek(findBundledVotingWeek().weekStart),
     expectedText: 'Show each vote',
   },
   { name: 'this-week-current', ...SYNCED_WITH_MP, interact: waitForSync, expectedText: 'Your MP' },
@@ -136,7 +137,7 @@ export const scenarios = [
     name: 'this-week-share',
     path: '/',
     interact: ({ page }) => page.getByLabel('Share the week').click(),
-    expectedText: 'Share part 1',
+    expectedText: /of 280 characters/,
     settleMs: 1_000,
   },
   {
