@@ -24,6 +24,8 @@ export function createHttpClient({ baseUrls, timeoutMs = REQUEST_TIMEOUT_MS }) {
     timeout: timeoutMs,
     // React Native stores and sends cookies by default, which would identify the device between requests.
     withCredentials: false,
+    // The platform's HTTP cache would keep each URL on disk, and a URL can hold a postcode or a search query.
+    headers: { 'Cache-Control': 'no-store' },
     // Arrays become repeated parameters: BillIds=1&BillIds=2.
     paramsSerializer: { indexes: null },
     transitional: { clarifyTimeoutError: true },
@@ -33,7 +35,7 @@ export function createHttpClient({ baseUrls, timeoutMs = REQUEST_TIMEOUT_MS }) {
   return {
     baseUrls,
 
-    /** Returns the unvalidated body. `service` is a key of baseUrls; `options` holds params, headers and signal. */
+    /** Returns the unvalidated body. `service` is a key of baseUrls; `options` holds params and signal. */
     async getJson(service, path, options) {
       try {
         const response = await limiters.get(service)(() =>

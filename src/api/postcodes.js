@@ -18,11 +18,7 @@ export function parsePostcodeArea(body) {
 
 export async function fetchPostcodeArea(http, postcode) {
   try {
-    // no-store keeps the URL, and so the postcode, out of the platform's HTTP cache.
-    const options = { headers: { 'Cache-Control': 'no-store' } };
-    return parsePostcodeArea(
-      await http.getJson('postcodes', `/postcodes/${encodeURIComponent(postcode)}`, options),
-    );
+    return parsePostcodeArea(await http.getJson('postcodes', `/postcodes/${encodeURIComponent(postcode)}`));
   } catch (error) {
     if (isNotFoundError(error)) return { onsCode: null, isCrownDependency: false };
     throw error;
