@@ -16,10 +16,12 @@ export const VARIANTS = {
 
 /** A browser has no system text size, so this stylesheet scales the text-size classes instead. */
 export function buildFontScaleStylesheet(fontScale) {
+  const inputRule = `input[class*='text-[15px]']{font-size:${15 * fontScale}px!important}`;
   return Object.entries(TEXT_SIZES)
     .map(
       ([name, { fontSize, lineHeight }]) =>
         `.text-${name}{font-size:${fontSize * fontScale}px!important;line-height:${lineHeight * fontScale}px!important}`,
     )
+    .concat(inputRule)
     .join('');
 }

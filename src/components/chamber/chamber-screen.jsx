@@ -21,6 +21,8 @@ import { ChamberHeader } from './chamber-header';
 import { buildPartySection, buildResultSections } from './chamber-sections';
 
 const SEARCH_TERMS = { commons: 'name, party or constituency', lords: 'name or party' };
+// Short enough for a 320 pt screen.
+const SEARCH_PLACEHOLDERS = { commons: 'Name, party or constituency', lords: 'Name or party' };
 
 /** The Commons tab and the Lords tab. */
 export function ChamberScreen({ house }) {
@@ -49,6 +51,7 @@ export function ChamberScreen({ house }) {
     >
       <SearchField
         label={`Search by ${SEARCH_TERMS[house]}`}
+        placeholder={SEARCH_PLACEHOLDERS[house]}
         className="px-4 pb-2.5"
         onFocus={() => getSearchIndex(chamber.seats)}
         {...fieldProps}

@@ -27,7 +27,7 @@ export function PartyRow({ partyCount: { party, name, seatCount }, maxSeatCount,
       {fontScale <= MAX_BAR_FONT_SCALE && (
         <ProgressBar fraction={seatCount / maxSeatCount} color={color} className="w-1/5" />
       )}
-      <Text variant="heading" isTabular className="min-w-9 text-right">
+      <Text variant="heading" isTabular className="min-w-9 shrink-0 text-right">
         {formatCount(seatCount)}
       </Text>
     </Touchable>

@@ -8,9 +8,9 @@ import { getLabelColor } from '@/lib/party-color';
 import { projectVisibleItems } from '@/lib/zoom';
 import { HexRing } from './hex-ring';
 
-const MIN_NAME_SCALE = 4;
+const MIN_NAME_SCALE = 4.5;
 const RING_WIDTH = 2;
-const FONT_SIZE_PER_HEX_WIDTH = 0.15;
+const FONT_SIZE_PER_HEX_WIDTH = 0.16;
 
 function CellNames({ cells, layer: { transform, viewport }, getCellColor }) {
   const width = HEX_SPACING * transform.scale;

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { ShapePaths } from '@/components/chart/shape-paths';
+import { useChartWidth } from '@/components/chart/use-chart-width';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useHexLayout } from '@/hooks/use-hex-layout';
@@ -10,7 +11,7 @@ import { HEX_OUTLINE } from '@/lib/hex-map';
 import { getPartyColor } from '@/lib/party-color';
 import { HexRing } from './hex-ring';
 
-const THUMBNAIL_HEIGHT = 160;
+const THUMBNAIL_WIDTH_FRACTION = 0.36;
 const RING_WIDTH = 1.2;
 
 // The hero is dark in both themes.
@@ -20,7 +21,7 @@ export function MapHero() {
   const router = useRouter();
   const { colors } = useTheme();
   const { layout, myCell } = useHexLayout();
-  const scale = THUMBNAIL_HEIGHT / layout.height;
+  const scale = (useChartWidth() * THUMBNAIL_WIDTH_FRACTION) / layout.width;
 
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-x-2 gap-y-4 rounded-panel bg-commons p-4">
@@ -38,7 +39,7 @@ export function MapHero() {
       <Svg
         aria-hidden
         width={layout.width * scale}
-        height={THUMBNAIL_HEIGHT}
+        height={layout.height * scale}
         viewBox={`0 0 ${layout.width} ${layout.height}`}
       >
         <ShapePaths points={layout.cells} outline={HEX_OUTLINE} getColor={getCellColor} />

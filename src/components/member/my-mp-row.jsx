@@ -10,7 +10,7 @@ export function MyMpRow({ constituency: { member, name }, action }) {
   const router = useRouter();
   return (
     <View className="flex-row flex-wrap items-center justify-end">
-      <View className="shrink grow basis-40">
+      <View className="shrink grow basis-52">
         <ListRow
           leading={member ? <Avatar member={member} /> : <IconTile name="user-x" tone="secondary" />}
           title={member?.name ?? 'Vacant'}
@@ -19,7 +19,7 @@ export function MyMpRow({ constituency: { member, name }, action }) {
           onPress={member ? () => router.push(getMemberPath(member.id)) : undefined}
         />
       </View>
-      <View className="py-2 pr-3">{action}</View>
+      <View className="py-1.5 pr-3">{action}</View>
     </View>
   );
 }
