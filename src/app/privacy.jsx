@@ -1,12 +1,11 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
 import { NoticeHero } from '@/components/settings/notice-hero';
+import { StatementRow } from '@/components/settings/statement-row';
 import { IconTile } from '@/components/ui/icon-tile';
 import { RowGroup } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { Text } from '@/components/ui/text';
 
 /** Every statement here is a promise about src/api and src/store: change them together. */
 const SECTIONS = [
@@ -72,20 +71,6 @@ const SECTIONS = [
   },
 ];
 
-function StatementRow({ icon, title, text }) {
-  return (
-    <View accessible className="flex-row gap-3 p-3.5">
-      <IconTile name={icon} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" tone="secondary">
-          {text}
-        </Text>
-      </View>
-    </View>
-  );
-}
-
 export default function PrivacyScreen() {
   return (
     <Screen title="Privacy">
@@ -99,8 +84,8 @@ export default function PrivacyScreen() {
           <Fragment key={title}>
             <SectionHeading title={title} />
             <RowGroup>
-              {statements.map((statement) => (
-                <StatementRow key={statement.title} {...statement} />
+              {statements.map(({ icon, ...statement }) => (
+                <StatementRow key={statement.title} leading={<IconTile name={icon} />} {...statement} />
               ))}
             </RowGroup>
           </Fragment>

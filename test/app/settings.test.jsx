@@ -1,18 +1,23 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@/constants/time';
-import { getDivisionPath } from '@/lib/routes';
+import { getDivisionPath, getMemberPath } from '@/lib/routes';
 import { getSnapshotCredits } from '@/store/credits';
 import { PREFERENCES_STORAGE_KEY } from '@/store/preferences-store';
 import { createFakeNotifier } from '../fakes/fake-notifier';
 import { addMySpeech, addMyVote, FOLLOWING_PREFERENCES } from '../support/alert-runtime';
 import { HEXHAM, HEXHAM_MP } from '../support/known-records';
-import { renderApp } from '../support/render-app';
+import { flushUpdates, renderApp } from '../support/render-app';
 import { startTestServer } from '../support/test-server';
 
 const MY_MP_PREFERENCES = { myConstituencyId: HEXHAM.id };
 
+async function pressElement(element) {
+  fireEvent.press(element);
+  await flushUpdates();
+}
+
 const renderSettings = (options) => renderApp({ path: '/settings', ...options });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => pressElement(await screen.findByRole('button', { name }));
 const getAlertSwitch = () => screen.getByRole('switch', { name: /Alerts/ });
 const readStoredPreferences = ({ storage }) => JSON.parse(storage.values.get(PREFERENCES_STORAGE_KEY));
 
@@ -70,7 +75,7 @@ describe('alerts switch', () => {
   test('opens Find my MP without a permission request when no MP is set', async () => {
     const { services, getPathname } = await renderSettings();
 
-    await userEvent.press(getAlertSwitch());
+    await pressElement(getAlertSwitch());
 
     expect(getPathname()).toBe('/find-my-mp');
     expect(services.notifier.requestPermission).not.toHaveBeenCalled();
@@ -79,7 +84,7 @@ describe('alerts switch', () => {
   test('unregisters the task when it is turned off', async () => {
     const { services } = await renderFollowingSettings();
 
-    await userEvent.press(getAlertSwitch());
+    await pressElement(getAlertSwitch());
 
     await waitFor(() => expect(services.notifier.state.isTaskRegistered).toBe(false));
   });
@@ -88,7 +93,7 @@ describe('alerts switch', () => {
     const { services } = await renderSettings({ preferences: MY_MP_PREFERENCES });
     services.notifier.requestPermission.mockRejectedValueOnce(new Error('Permissions module is unavailable'));
 
-    await userEvent.press(getAlertSwitch());
+    await pressElement(getAlertSwitch());
 
     expect(await screen.findByText(/Couldn’t turn alerts on/)).toBeOnTheScreen();
     expect(getAlertSwitch()).not.toBeChecked();
@@ -149,12 +154,36 @@ describe('alert taps', () => {
   });
 });
 
+describe('Follow button', () => {
+  const renderProfile = (options) =>
+    renderApp({ path: getMemberPath(HEXHAM_MP.id), preferences: MY_MP_PREFERENCES, ...options });
+
+  test('turns on the same preference as the switch', async () => {
+    const { services } = await renderProfile();
+
+    await pressElement(await screen.findByRole('switch', { name: 'Follow' }));
+
+    await waitFor(() => expect(readStoredPreferences(services).notificationsOn).toBe(true));
+  });
+
+  test('offers the system settings when the permission is denied', async () => {
+    const { services } = await renderProfile({
+      notifier: createFakeNotifier({ isPermissionGranted: false }),
+    });
+
+    await pressElement(await screen.findByRole('switch', { name: 'Follow' }));
+    await pressElement(await screen.findByRole('button', { name: 'Open phone settings' }));
+
+    expect(services.linkOpener.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('display', () => {
   test('applies the selected appearance', async () => {
     const { services } = await renderSettings();
 
     await pressButton(/Appearance/);
-    await userEvent.press(screen.getByRole('radio', { name: /Dark/ }));
+    await pressElement(screen.getByRole('radio', { name: /Dark/ }));
 
     expect(services.systemAppearance.setPreference).toHaveBeenLastCalledWith('dark');
   });
@@ -162,7 +191,7 @@ describe('display', () => {
   test('stores reducedMotion', async () => {
     const { services } = await renderSettings();
 
-    await userEvent.press(screen.getByRole('switch', { name: /Reduce motion/ }));
+    await pressElement(screen.getByRole('switch', { name: /Reduce motion/ }));
 
     expect(readStoredPreferences(services).reducedMotion).toBe(true);
   });
@@ -204,6 +233,12 @@ describe('data', () => {
 });
 
 describe('Privacy and About', () => {
+  async function renderAbout() {
+    const context = await renderSettings();
+    await pressButton(/Independent of Parliament/);
+    return context;
+  }
+
   test('Privacy says that profiles and alerts name a member to Parliament', async () => {
     await renderSettings();
 
@@ -214,24 +249,22 @@ describe('Privacy and About', () => {
   });
 
   test('About shows the independence notice and the version', async () => {
-    const { services } = await renderSettings();
-
-    await pressButton(/Independent of Parliament/);
+    const { services } = await renderAbout();
 
     expect(screen.getByText(/not endorsed by, the UK Parliament/)).toBeOnTheScreen();
     expect(screen.getByText(`Greenbench ${services.appVersion}`)).toBeOnTheScreen();
   });
 
   test('About shows every credit of the snapshot', async () => {
-    await renderApp({ path: '/about' });
+    await renderAbout();
 
     getSnapshotCredits().forEach((credit) => expect(screen.getByText(credit)).toBeOnTheScreen());
   });
 
   test('About opens a source in the browser', async () => {
-    const { services } = await renderApp({ path: '/about' });
+    const { services } = await renderAbout();
 
-    await userEvent.press(screen.getByRole('link', { name: /Speeches and debates/ }));
+    await pressElement(screen.getByRole('link', { name: /Speeches and debates/ }));
 
     expect(services.linkOpener.openUrl).toHaveBeenCalledWith('https://hansard.parliament.uk/');
   });
@@ -240,7 +273,7 @@ describe('Privacy and About', () => {
     [/Constituency map layout/, 'Copyright (c) 2017- Open Innovations', /^Permission is hereby granted/],
     [/Typefaces/, /The Spline Sans Project Authors/, /^SIL OPEN FONT LICENSE Version 1.1/],
   ])('About shows the notice and license text of %s', async (rowName, copyright, licenseText) => {
-    await renderApp({ path: '/about' });
+    await renderAbout();
 
     await pressButton(rowName);
 

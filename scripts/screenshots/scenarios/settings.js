@@ -1,5 +1,6 @@
-import { HEXHAM } from '../../../test/support/known-records';
+import { getMemberPath } from '@/lib/routes';
 import { vacateSeat } from '../../../dev/mock-server/roster-events';
+import { HEXHAM, HEXHAM_MP } from '../../../test/support/known-records';
 
 const MY_MP = { myConstituencyId: HEXHAM.id };
 const FOLLOWING = { ...MY_MP, notificationsOn: true };
@@ -38,6 +39,23 @@ export const scenarios = [
       await page.getByRole('switch', { name: 'Alerts' }).click();
     },
     expectedText: 'Notifications are blocked',
+  },
+  {
+    name: 'settings-following',
+    path: getMemberPath(HEXHAM_MP.id),
+    preferences: FOLLOWING,
+    expectedText: 'Following',
+  },
+  {
+    name: 'settings-follow-denied',
+    path: getMemberPath(HEXHAM_MP.id),
+    preferences: MY_MP,
+    async interact({ page }) {
+      await denyPermission(page);
+      await page.getByRole('switch', { name: 'Follow' }).click();
+    },
+    expectedText: 'Notifications are blocked',
+    settleMs: 1_500,
   },
   {
     name: 'settings-vacant',

@@ -3,6 +3,9 @@ import { PermissionSheet } from '@/components/settings/permission-prompt';
 import { Button } from '@/components/ui/button';
 import { useAlertSwitch } from '@/hooks/use-alerts';
 
+// Both labels fit this width, so toggling does not reflow the row that holds the button.
+const BUTTON_STYLE = { minWidth: 116, paddingHorizontal: 8 };
+
 /** The alerts switch as a button. Mount it only on the profile of the user's MP. */
 export function FollowButton() {
   const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -17,6 +20,7 @@ export function FollowButton() {
         icon={isOn ? 'check' : 'bell'}
         label={isOn ? 'Following' : 'Follow'}
         className="grow"
+        style={BUTTON_STYLE}
         onPress={toggle}
       />
       {isPromptOpen && <PermissionSheet onClose={() => setIsPromptOpen(false)} />}

@@ -67,7 +67,7 @@ export function MyMpSection() {
             variant="link"
             label="Clear"
             aria-label="Clear my MP"
-            className="-mt-1.5"
+            className="-mt-1.5 pt-3.5"
             onPress={() => setIsClearSheetOpen(true)}
           />
         )}
@@ -79,7 +79,7 @@ export function MyMpSection() {
       <PermissionPanel />
       {areAlertsOn && (
         <Text variant="footnote" tone="secondary" className="px-1 pt-2">
-          Your phone decides when to check, so an alert can arrive hours later.
+          Your phone times the checks, so alerts can take hours.
         </Text>
       )}
       {isClearSheetOpen && (

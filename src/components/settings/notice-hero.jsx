@@ -8,7 +8,7 @@ export function NoticeHero({ overline, title, message }) {
       <Text variant="overline" tone="accent">
         {overline}
       </Text>
-      <Text role="heading" variant="display" tone="onHero">
+      <Text role="heading" variant="title" tone="onHero">
         {title}
       </Text>
       <Text tone="onHeroSecondary">{message}</Text>

@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Panel } from '@/components/ui/panel';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { usePermissionPrompt } from '@/hooks/use-alerts';
+import { StatementRow } from './statement-row';
 
 const TITLE = 'Notifications are blocked';
 const MESSAGE = 'Allow notifications for Greenbench in your phone’s settings, then turn alerts on again.';
@@ -15,19 +15,19 @@ export function PermissionPanel() {
   const { isDenied, openSettings, dismiss } = usePermissionPrompt();
   if (!isDenied) return null;
   return (
-    <Panel className="mt-2.5 gap-3 p-3.5">
-      <View accessible role="alert" aria-live="polite" className="flex-row gap-3">
-        <View className="h-10 w-10 items-center justify-center rounded-xl bg-warning">
-          <Icon name="bell-off" size={18} tone="warningText" />
-        </View>
-        <View className="flex-1 gap-0.5">
-          <Text variant="bodyStrong">{TITLE}</Text>
-          <Text variant="caption" tone="secondary">
-            {MESSAGE}
-          </Text>
-        </View>
-      </View>
-      <View className="flex-row flex-wrap gap-2.5">
+    <Panel className="mt-2.5">
+      <StatementRow
+        role="alert"
+        aria-live="polite"
+        leading={
+          <View className="h-10 w-10 items-center justify-center rounded-xl bg-warning">
+            <Icon name="bell-off" size={18} tone="warningText" />
+          </View>
+        }
+        title={TITLE}
+        text={MESSAGE}
+      />
+      <View className="flex-row flex-wrap gap-2.5 px-3.5 pb-3.5">
         <Button label={ACTION_LABEL} className="shrink grow" onPress={openSettings} />
         <Button variant="outline" label="Not now" className="grow" onPress={dismiss} />
       </View>
