@@ -25,7 +25,7 @@ export function useNewestDigest() {
   const currentWeekStart = useCurrentWeekStart();
   const { notice, syncNow } = useSync();
 
-  const digest = digests.find(hasActivity);
+  const digest = digests.find(hasActivity) ?? digests[0];
   const quietDigest =
     digests.find((other) => other.weekStart === currentWeekStart && !hasActivity(other)) ?? null;
   return { data: digest, quietDigest, notice, asOf: (quietDigest ?? digest).asOf, refresh: syncNow };

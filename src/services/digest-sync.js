@@ -21,15 +21,17 @@ export function isDigestFinal(digest) {
   );
 }
 
-/** A partial digest needs the Commons and some activity, and must not lose a source that `existing` has. */
 function canSaveDigest(digest, existing) {
+  // A week's divisions are never all withdrawn, so an empty result for a week that had some is a service fault.
+  if (digest.divisions.length === 0 && existing?.divisions.length > 0) return false;
   const { failedSources } = digest;
   if (failedSources.length === 0) return true;
+  // A partial digest needs the Commons and some activity, and must not lose a source that `existing` has.
   if (failedSources.includes('commons') || !hasActivity(digest)) return false;
   return !existing || failedSources.every((sourceName) => existing.failedSources.includes(sourceName));
 }
 
-/** Fetches, saves and returns the digest of a week. Rejects if any source failed, even when it saved the rest. */
+/** Fetches and saves a week's digest, and returns the stored one. Rejects if any source failed, even after a save. */
 export async function refreshDigest(runtime, weekStart) {
   const { clock, digestStore } = runtime;
   // Read before the requests, so that a fetch across midnight does not claim to cover the later day.
@@ -54,7 +56,7 @@ export async function refreshDigest(runtime, weekStart) {
   if (canSaveDigest(digest, existing)) await digestStore.save(digest);
   const [firstError] = Object.values(errors);
   if (firstError) throw firstError;
-  return digest;
+  return findDigest(runtime, weekStart);
 }
 
 /** Refreshes the weeks before currentWeekStart, newest first, until one has activity. */

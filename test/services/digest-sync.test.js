@@ -111,6 +111,14 @@ describe('refreshDigest', () => {
     expect(findDigest(bundled.weekStart)).toBe(bundled);
   });
 
+  test('an empty result never replaces a digest that has divisions', async () => {
+    const { runtime, server } = await setUp();
+    const saved = await refreshDigest(runtime, LAST_WEEK_START);
+    clearActivity(server.state);
+
+    expect(await refreshDigest(runtime, LAST_WEEK_START)).toBe(saved);
+  });
+
   test('saves a partial digest, marked as such, for a week that has none', async () => {
     const { runtime, server, findDigest } = await setUp();
     server.faults.add({ mode: 'serverError', urlPart: '/petitions/' });
