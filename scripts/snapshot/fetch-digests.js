@@ -1,23 +1,14 @@
 import { fetchCommonsDivision } from '@/api/commons-votes';
-import {
-  fetchRecentPetitionOutcomes,
-  fetchWeekBillSittings,
-  fetchWeekDivisionCount,
-  fetchWeekDivisions,
-} from '@/api/week-records';
+import { fetchRecentPetitionOutcomes, fetchWeekBillSittings, fetchWeekDivisions } from '@/api/week-records';
 import { getWeekStart, listWeekStarts } from '@/lib/week';
 import { buildWeeklyDigest, hasActivity } from '@/lib/weekly-digest';
 
 const DIGEST_COUNT = 4;
 const MAX_LOOKBACK_WEEK_COUNT = 26;
 
-async function fetchHouseDivisions(http, filters) {
-  return fetchWeekDivisions(http, { ...filters, divisionCount: await fetchWeekDivisionCount(http, filters) });
-}
-
 async function fetchWholeDivisions(http, weekStart) {
-  const divisions = await fetchHouseDivisions(http, { house: 'lords', weekStart });
-  for (const { id } of await fetchHouseDivisions(http, { house: 'commons', weekStart })) {
+  const divisions = await fetchWeekDivisions(http, { house: 'lords', weekStart });
+  for (const { id } of await fetchWeekDivisions(http, { house: 'commons', weekStart })) {
     divisions.push(await fetchCommonsDivision(http, id));
   }
   return divisions;

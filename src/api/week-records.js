@@ -35,10 +35,11 @@ export function fetchWeekDivisionCount(http, { house, weekStart }) {
 }
 
 /**
- * Returns the week's Commons summaries or whole Lords divisions. `divisionCount` is the result of
- * fetchWeekDivisionCount: a shorter list is a fault, and must not be reported as a week with fewer votes.
+ * Returns the week's Commons summaries or whole Lords divisions. A list that is shorter than the service's count is
+ * a fault, not a week with fewer votes. The optional knownCount is a result of fetchWeekDivisionCount.
  */
-export async function fetchWeekDivisions(http, { house, weekStart, divisionCount }) {
+export async function fetchWeekDivisions(http, { house, weekStart, knownCount }) {
+  const divisionCount = knownCount ?? (await fetchWeekDivisionCount(http, { house, weekStart }));
   const { fetchPage, pageSize } = DIVISION_SOURCES[house];
   const rows = [];
   for (let skip = 0; skip < divisionCount; skip += pageSize) {

@@ -19,9 +19,8 @@ async function loadOncePerDay({ clock, recordCache }, key, fetchValue) {
 }
 
 /** A row is about 1 kB, so the list is fetched every time and shows each correction to the figures. */
-async function loadCommonsDivisions({ http }, weekStart) {
-  const filters = { house: 'commons', weekStart };
-  return fetchWeekDivisions(http, { ...filters, divisionCount: await fetchWeekDivisionCount(http, filters) });
+function loadCommonsDivisions({ http }, weekStart) {
+  return fetchWeekDivisions(http, { house: 'commons', weekStart });
 }
 
 /** A row is about 70 kB, so the list is fetched when its count changes, and otherwise once a day for corrections. */
@@ -32,7 +31,7 @@ async function loadLordsDivisions(runtime, weekStart) {
   if (divisionCount === 0) return [];
 
   return loadOncePerDay(runtime, `digest/lords/${weekStart}/${divisionCount}`, async () => {
-    const divisions = await fetchWeekDivisions(http, { ...filters, divisionCount });
+    const divisions = await fetchWeekDivisions(http, { ...filters, knownCount: divisionCount });
     divisions.forEach((division) => recordCache.write(getDivisionKey(division), division));
     return divisions.map(getDivisionSummary);
   });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { formatLongDate } from '@/lib/date';
 import { getDigestItemPath } from '@/lib/digest-item';
+import { formatDivisionDetails } from '@/lib/division';
 import { formatWeekRange } from '@/lib/week';
 import { findItemDivision, listDigestItems } from '@/lib/weekly-digest';
 import { loadSnapshotDigests } from '@/store/digest-store';
@@ -36,7 +37,7 @@ test('opens a key division with no request', async () => {
   const [item] = listDigestItems(digest, 'division');
   await selectWeek(digest.weekStart);
 
-  await pressButton(new RegExp(`ID ${findItemDivision(digest, item).id}\\b`));
+  await pressButton(new RegExp(formatDivisionDetails(findItemDivision(digest, item))));
 
   expect(getPathname()).toBe(getDigestItemPath(item));
   expect(server.requests).toEqual([]);

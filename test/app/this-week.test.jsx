@@ -86,7 +86,7 @@ describe('navigation', () => {
 
 describe('my MP', () => {
   test('is a postcode prompt until one is set', async () => {
-    await renderApp();
+    await launchAfterSync(addMyMpDivisions);
 
     expect(screen.getByText('Enter your postcode to find your MP')).toBeOnTheScreen();
   });
