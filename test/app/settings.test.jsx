@@ -155,8 +155,16 @@ describe('alert taps', () => {
 });
 
 describe('Follow button', () => {
-  const renderProfile = (options) =>
-    renderApp({ path: getMemberPath(HEXHAM_MP.id), preferences: MY_MP_PREFERENCES, ...options });
+  async function renderProfile(options) {
+    const context = await renderApp({
+      path: getMemberPath(HEXHAM_MP.id),
+      preferences: MY_MP_PREFERENCES,
+      ...options,
+    });
+    await screen.findAllByText(/^Sample .* Bill/);
+    await flushUpdates(100);
+    return context;
+  }
 
   test('turns on the same preference as the switch', async () => {
     const { services } = await renderProfile();
