@@ -1,7 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { addDaysToDate, toDateString } from '@/lib/date';
 import { loadSnapshotRoster } from '@/store/snapshot';
+import { createSittingDateLookup, SITTING_DAYS_PER_WEEK } from './sample-sitting-days';
 
 /**
  * bill: { id, title, longTitle, originatingHouse, isAct, isDefeated, withdrawnDate, sessionIds, sponsors, stages }
@@ -74,22 +72,22 @@ const ENDED_BILL_FIELDS = [
   () => ({ sessionIds: [CURRENT_SESSION_ID - 1] }),
 ];
 
-/** The last stage starts in the week of lastMonday, and each earlier stage two weeks before the next. */
-function createStages(stageIds, lastMonday, weekdayIndex) {
+/** The last stage starts at the sitting day lastOffset, and each earlier stage two sitting weeks before the next. */
+function createStages(stageIds, lastOffset, getSittingDate) {
   return stageIds.map((stageId, index) => {
-    const date = addDaysToDate(lastMonday, weekdayIndex - 14 * (stageIds.length - 1 - index));
-    const dayOffsets = COMMITTEE_STAGE_IDS.includes(stageId) ? [0, 1, 7] : [0];
-    return { stageId, dates: dayOffsets.map((dayOffset) => addDaysToDate(date, dayOffset)) };
+    const startOffset = lastOffset - 2 * SITTING_DAYS_PER_WEEK * (stageIds.length - 1 - index);
+    const dayOffsets = COMMITTEE_STAGE_IDS.includes(stageId) ? [0, 2, 4] : [0];
+    return { stageId, dates: dayOffsets.map((dayOffset) => getSittingDate(startOffset + dayOffset)) };
   });
 }
 
-function createBill(index, { today, monday, members }) {
+function createBill(index, { today, getSittingDate, members }) {
   const originatingHouse = index % 4 === 3 ? 'Lords' : 'Commons';
   const sequence = STAGE_SEQUENCES[originatingHouse];
   const stageIds = sequence.slice(0, 1 + ((index * 5 + 3) % sequence.length));
   const createEndedFields = ENDED_BILL_FIELDS[index - FIRST_ENDED_INDEX];
   const weekOffset = createEndedFields ? -40 : 1 - (index % 9);
-  const stages = createStages(stageIds, addDaysToDate(monday, 7 * weekOffset), index % 3);
+  const stages = createStages(stageIds, SITTING_DAYS_PER_WEEK * weekOffset + (index % 4), getSittingDate);
   const lastDate = stages.at(-1).dates.at(-1);
   const isAct = stageIds.at(-1) === ROYAL_ASSENT_ID && lastDate < today;
 
@@ -117,7 +115,7 @@ function createBill(index, { today, monday, members }) {
 export function createSampleBills(today) {
   const context = {
     today,
-    monday: toDateString(startOfISOWeek(parseISO(today))),
+    getSittingDate: createSittingDateLookup(today),
     members: loadSnapshotRoster().members.filter(({ status }) => status === 'active'),
   };
   return Array.from({ length: SUBJECTS.length * QUALIFIERS.length }, (_, index) =>

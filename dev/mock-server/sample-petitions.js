@@ -1,6 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { addDaysToDate, toDateString } from '@/lib/date';
+import { addDaysToDate } from '@/lib/date';
+import { createSittingDateLookup, SITTING_DAYS_PER_WEEK } from './sample-sitting-days';
 
 /**
  * petition: { id, title, background, details, state, signatureCount, openedDate, closingDate, rejectionReason,
@@ -51,13 +50,16 @@ function createResponse(date, subject) {
 }
 
 /** Signature counts fall with `index`, so the first petitions have the debates and the next the responses. */
-function createPetition(index, { today, monday }) {
+function createPetition(index, { today, getSittingDate }) {
   const subject = SUBJECTS[index % SUBJECTS.length];
   const signatureCount = Math.round(412_873 * 0.89 ** index);
   const isOpen = index % 2 === 0;
   const openedDate = addDaysToDate(today, isOpen ? index - 170 : -200 - index);
-  const debateDate = signatureCount >= 100_000 && index !== 4 ? addDaysToDate(monday, 7 * (1 - index)) : null;
-  const responseDate = addDaysToDate(monday, (index % 4) - 7 * (debateDate ? index + 3 : index % 10));
+  // The fifth petition passes the debate threshold with no debate scheduled.
+  const hasDebate = signatureCount >= 100_000 && index !== 4;
+  const debateDate = hasDebate ? getSittingDate(SITTING_DAYS_PER_WEEK * (1 - index) + 1) : null;
+  const responseWeekCount = hasDebate ? index + 3 : index % 10;
+  const responseDate = getSittingDate((index % 3) - SITTING_DAYS_PER_WEEK * responseWeekCount);
   const hasResponse = signatureCount >= 12_000 && responseDate < today;
 
   return {
@@ -79,6 +81,6 @@ function createPetition(index, { today, monday }) {
 
 /** Returns open and closed petitions, with a debate and a response in each recent week. */
 export function createSamplePetitions(today) {
-  const context = { today, monday: toDateString(startOfISOWeek(parseISO(today))) };
+  const context = { today, getSittingDate: createSittingDateLookup(today) };
   return Array.from({ length: PETITION_COUNT }, (_, index) => createPetition(index, context));
 }

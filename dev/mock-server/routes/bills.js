@@ -1,5 +1,5 @@
 import { HttpError } from '../http-error';
-import { findMember, formatParty, formatTimestamp } from '../member-format';
+import { findMember, formatTimestamp } from '../member-format';
 import { selectPage } from '../paging';
 import { createSampleBills, STAGE_TYPES } from '../sample-bills';
 
@@ -62,12 +62,8 @@ function formatBill(bill, state) {
 }
 
 function formatSponsor(state, { memberId, organizationName }, index) {
-  const member = memberId && findMember(state, memberId);
-  const party = member && formatParty(state, member);
   return {
-    member: member
-      ? { memberId, name: member.name, party: party.name, partyColour: party.backgroundColour }
-      : null,
+    member: memberId ? { memberId, name: findMember(state, memberId).name } : null,
     organisation: organizationName ? { name: organizationName } : null,
     sortOrder: index + 1,
   };
