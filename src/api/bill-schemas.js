@@ -1,12 +1,5 @@
 import * as v from 'valibot';
-import {
-  ColorSchema,
-  CountSchema,
-  IdSchema,
-  OptionalDateSchema,
-  OptionalTextSchema,
-  TextSchema,
-} from './schema';
+import { CountSchema, IdSchema, OptionalDateSchema, OptionalTextSchema, TextSchema } from './schema';
 
 /** Schemas of the Bills API. The output of each is our record. */
 
@@ -76,14 +69,7 @@ function convertBill(bill) {
 export const BillSummarySchema = v.pipe(v.object(BILL_ENTRIES), v.transform(convertBill));
 
 const SponsorSchema = v.object({
-  member: v.nullish(
-    v.object({
-      memberId: IdSchema,
-      name: TextSchema,
-      party: OptionalTextSchema,
-      partyColour: ColorSchema,
-    }),
-  ),
+  member: v.nullish(v.object({ memberId: IdSchema, name: TextSchema })),
   organisation: v.nullish(v.object({ name: OptionalTextSchema })),
   sortOrder: v.number(),
 });
@@ -92,8 +78,6 @@ function convertSponsor({ member, organisation }) {
   return {
     memberId: member?.memberId ?? null,
     name: member?.name ?? null,
-    partyName: member?.party ?? null,
-    partyColor: member?.partyColour ?? null,
     organizationName: organisation?.name ?? null,
   };
 }

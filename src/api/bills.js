@@ -78,7 +78,7 @@ export async function fetchBillsByIds(http, billIds, { signal } = {}) {
   return (await Promise.all(requests)).flat();
 }
 
-/** Returns a bill with `longTitle` and `sponsors`: `[{ memberId, name, partyName, partyColor, organizationName }]`. */
+/** Returns a bill with `longTitle` and `sponsors`: `[{ memberId, name, organizationName }]`. */
 export async function fetchBill(http, billId, { signal } = {}) {
   return parseBody(BillDetailSchema, await http.getJson('bills', `/Bills/${billId}`, { signal }), 'Bill');
 }
