@@ -1,9 +1,11 @@
+import { browserDatePicker } from './browser-date-picker';
 import { createBrowserNotifier } from './browser-notifier';
 
 /** Stand-ins for the device services that a browser lacks. */
 export function createBrowserServices() {
   const readIsOnline = () => navigator.onLine && !globalThis.devSettings?.isOffline;
   return {
+    datePicker: browserDatePicker,
     networkMonitor: {
       fetchIsOnline: async () => readIsOnline(),
       subscribe(listener) {

@@ -40,6 +40,7 @@ export function createFakeServices({ baseUrls, isOnline = true, ...overrides }) 
     appVersion: '1.2.3',
     baseUrls,
     clock: createFakeClock(),
+    datePicker: { CompactPicker: () => null, openDialog: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     linkOpener: { openUrl: createAsyncMock(), openSettings: createAsyncMock() },
     mailComposer: { compose: createAsyncMock() },

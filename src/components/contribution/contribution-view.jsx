@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import { MemberRow } from '@/components/member/member-row';
 import { Banner } from '@/components/ui/banner';
@@ -11,11 +10,11 @@ import { Text } from '@/components/ui/text';
 import { HOUSES } from '@/constants/houses';
 import { useOpenLink } from '@/hooks/use-device';
 import { useRoster } from '@/hooks/use-roster';
+import { getSpeaker } from '@/lib/attribution';
 import { getHansardUrl } from '@/lib/contribution';
 import { formatLongDate } from '@/lib/date';
 import { joinDetails } from '@/lib/format';
 import { convertHtmlToText } from '@/lib/html-text';
-import { getMemberPath } from '@/lib/routes';
 
 // A contribution can come from a list that was saved earlier, so these banners give no date.
 const BANNERS = {
@@ -23,17 +22,10 @@ const BANNERS = {
   failed: { icon: 'alert-circle', message: 'Couldn’t update. Showing what’s saved.' },
 };
 
-function SpeakerRow({ contribution: { memberId, speakerName } }) {
-  const router = useRouter();
-  const member = useRoster().membersById.get(memberId);
-  if (member) return <MemberRow member={member} />;
-  return (
-    <ListRow
-      leading={<IconTile name="user" />}
-      title={speakerName ?? 'Speaker not named'}
-      onPress={memberId ? () => router.push(getMemberPath(memberId)) : undefined}
-    />
-  );
+function SpeakerRow({ contribution }) {
+  const speaker = getSpeaker(contribution, useRoster());
+  if (!contribution.memberId) return <ListRow leading={<IconTile name="user" />} title={speaker.name} />;
+  return <MemberRow member={{ ...speaker, id: contribution.memberId }} subtitle={speaker.partyLabel} />;
 }
 
 function ContributionHeader({ contribution, notice }) {

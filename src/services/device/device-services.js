@@ -5,6 +5,7 @@ import { Share } from 'react-native';
 import { OFFICIAL_BASE_URLS } from '@/constants/urls';
 import { createClock } from '@/services/clock';
 import { appState } from './app-state';
+import { datePicker } from './date-picker';
 import { haptics } from './haptics';
 import { mailComposer } from './mail-composer';
 import { createNetworkMonitor } from './network-monitor';
@@ -18,6 +19,7 @@ export function createDeviceServices() {
     appVersion: Constants.expoConfig.version,
     baseUrls: OFFICIAL_BASE_URLS,
     clock: createClock(),
+    datePicker,
     haptics,
     linkOpener: { openUrl: Linking.openURL, openSettings: Linking.openSettings },
     mailComposer,
