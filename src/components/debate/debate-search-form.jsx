@@ -29,8 +29,9 @@ const DATE_FIELDS = [
 export function DebateSearchForm({ onSearch }) {
   const today = useToday();
   const { control, handleSubmit, getValues, trigger, resetField } = useForm({
-    // By default an invalid query would skip the check of the dates.
-    resolver: valibotResolver(DebateSearchSchema, { abortPipeEarly: false }),
+    resolver: valibotResolver(DebateSearchSchema),
+    // With the default mode, an invalid query would skip the check of the dates.
+    criteriaMode: 'all',
     defaultValues: getDefaultSearchValues(today),
   });
   const period = useWatch({ control, name: 'period' });
