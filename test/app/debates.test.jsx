@@ -147,7 +147,7 @@ test('repeats the search when the House changes', async () => {
 
 test('sends the picked dates', async () => {
   const { server } = await renderSearch([{ ...CANAL_SPEECH, date: addDaysToDate(TEST_TODAY, -50) }]);
-  await pressControl('tab', 'Set dates');
+  await pressControl('tab', 'Custom');
   await pickDate('Start date', -60);
   await pickDate('End date', -40);
 
@@ -161,7 +161,7 @@ test('sends the picked dates', async () => {
 
 test('rejects an end date before the start date with no request', async () => {
   const { server } = await renderSearch();
-  await pressControl('tab', 'Set dates');
+  await pressControl('tab', 'Custom');
   await pickDate('End date', -90);
 
   await submitQuery('canal');
@@ -172,7 +172,7 @@ test('rejects an end date before the start date with no request', async () => {
 
 test('clears the date message when the start date is corrected', async () => {
   await renderSearch();
-  await pressControl('tab', 'Set dates');
+  await pressControl('tab', 'Custom');
   await pickDate('End date', -90);
   await screen.findByText(DATE_ORDER_MESSAGE);
 

@@ -62,7 +62,7 @@ export const scenarios = [
     path: '/bills',
     setUpServer: setRealTitles,
     async interact({ page }) {
-      await page.getByText(REAL_TITLES[0]).waitFor();
+      await page.getByRole('button', { name: REAL_TITLES[0] }).waitFor();
       await page.context().setOffline(true);
     },
     expectedText: 'You’re offline',

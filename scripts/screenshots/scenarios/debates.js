@@ -26,7 +26,7 @@ export const scenarios = [
     path: PATH,
     async interact({ page }) {
       await page.getByLabel('Word or phrase').fill('dentistry');
-      await page.getByRole('tab', { name: 'Set dates' }).click();
+      await page.getByRole('tab', { name: 'Custom' }).click();
       await page.getByLabel('End date').fill('2026-03-02');
     },
     expectedText: 'The end date can’t be before the start date.',

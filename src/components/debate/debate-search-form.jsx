@@ -18,7 +18,7 @@ const PERIOD_OPTIONS = [
   { value: 'any', label: 'Any time' },
   { value: 'month', label: 'Past month' },
   { value: 'year', label: 'Past year' },
-  { value: 'custom', label: 'Set dates' },
+  { value: 'custom', label: 'Custom' },
 ];
 const DATE_FIELDS = [
   { name: 'startDate', label: 'Start date' },
