@@ -1,3 +1,4 @@
+import '../support/date-picker-modules';
 import { mockAndroidDialogDateChange } from '@react-native-community/datetimepicker/jest';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parseISO } from 'date-fns/parseISO';
