@@ -10,6 +10,8 @@ import { hasActivity } from '@/lib/weekly-digest';
 import { DayStrip } from './day-strip';
 
 const PLACEHOLDER_TILE_COUNT = 3;
+// At a larger scale, "September" is wider than a 320 pt screen's panel.
+const MAX_RANGE_FONT_SCALE = 1.4;
 
 function getOverline(weekStart, currentWeekStart) {
   const relativeName = getRelativeWeekName(weekStart, currentWeekStart);
@@ -35,7 +37,12 @@ export function WeekHero({ weekStart, digest, myVoteCounts, isLoading, onOpenPic
           {getOverline(weekStart, currentWeekStart)}
         </Text>
         <View className="flex-row items-center gap-2 pt-0.5">
-          <Text variant="display" tone="onHero" className="flex-1">
+          <Text
+            variant="display"
+            tone="onHero"
+            maxFontSizeMultiplier={MAX_RANGE_FONT_SCALE}
+            className="flex-1"
+          >
             {range}
           </Text>
           <View className="h-8 w-8 items-center justify-center rounded-full bg-heroTile">

@@ -13,7 +13,6 @@ import { joinDetails } from '@/lib/format';
 import { formatWeekRange, getRelativeWeekName, getWeekYear, listWeekStarts } from '@/lib/week';
 
 const PAGE_WEEK_COUNT = 12;
-// Two years. Both Votes services cover that period.
 const MAX_WEEK_COUNT = 108;
 
 function describeWeek({ digest, isCurrentWeek, isOnline }) {
