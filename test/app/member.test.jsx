@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fetchMember } from '@/api/members';
 import { PARTY_IDS } from '@/constants/parties';
 import { getContributionPath } from '@/lib/contribution';
 import { formatCount } from '@/lib/format';
+import { encodeRecord } from '@/store/record-format';
 import { addDivision } from '../../dev/mock-server/division-records';
 import { holdByElection, vacateSeat } from '../../dev/mock-server/roster-events';
 import { addSpeech } from '../../dev/mock-server/sample-speeches';
@@ -15,6 +17,7 @@ import {
   SPEAKER,
 } from '../support/known-records';
 import { flushUpdates, pullToRefresh, renderApp } from '../support/render-app';
+import { createTestRuntime } from '../support/test-runtime';
 import { startTestServer } from '../support/test-server';
 
 const TABS = [
@@ -89,6 +92,19 @@ describe('header', () => {
     expect(screen.queryByText('of valid votes')).not.toBeOnTheScreen();
   });
 
+  test('does not show a saved member as sitting once a newer roster omits them', async () => {
+    const server = await startTestServer();
+    const member = holdByElection(server.state, { constituencyId: HEXHAM.id, partyId: PARTY_IDS.green });
+    const { runtime, services } = await createTestRuntime({ server });
+    const entry = encodeRecord(await fetchMember(runtime.http, member.id), { savedAtMs: 0, isPinned: false });
+    await services.storage.setItem(`greenbench/record/member/${member.id}`, entry.text);
+
+    await renderProfile({ server, member, storage: services.storage, isOnline: false });
+
+    expect(await screen.findByText('Available when online')).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: member.name })).not.toBeOnTheScreen();
+  });
+
   test.each(['999999', 'abc'])('shows a not-found state for id=%s', async (id) => {
     await renderProfile({ member: { id } });
 
@@ -146,7 +162,16 @@ describe('tabs', () => {
     }
   });
 
-  test.each(['serverError', 'rateLimit', 'droppedConnection', 'html', 'missingFields'])(
+  test('a tab reports a timeout', async () => {
+    await renderProfile({
+      requestTimeoutMs: 200,
+      setUpServer: ({ faults }) => faults.add({ mode: 'timeout' }),
+    });
+
+    expect(await screen.findByText(/took too long to answer/)).toBeOnTheScreen();
+  });
+
+  test.each(['serverError', 'badRequest', 'rateLimit', 'droppedConnection', 'html', 'missingFields'])(
     'every tab shows an error under the header with fault=%s',
     async (mode) => {
       await renderProfile({ setUpServer: ({ faults }) => faults.add({ mode }) });

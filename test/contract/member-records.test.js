@@ -6,7 +6,7 @@ import { parseQuestion, parseQuestionSearch } from '@/api/written-questions';
 import { convertHtmlToText } from '@/lib/html-text';
 import { HEXHAM_MP, PEER_WITH_SHARED_EMAIL } from '../support/known-records';
 import { startTestServer } from '../support/test-server';
-import { readOpenApi, readSample } from './reference';
+import { listFieldPaths, readOpenApi, readSample } from './reference';
 
 const MARKUP = /<\/?\w|&\w+;/;
 
@@ -115,13 +115,19 @@ describe('Members', () => {
   });
 });
 
-test('the mock sends only question fields that the service sends', async () => {
+test.each([
+  [
+    'questions-statements/questions',
+    'questions',
+    `/writtenquestions/questions?askingMemberId=${HEXHAM_MP.id}`,
+  ],
+  ['hansard/spoken', 'hansard', '/search/contributions/Spoken.json'],
+  ['members/synopsis', 'members', `/Members/${HEXHAM_MP.id}/Synopsis`],
+  ['members/registered-interests-commons', 'members', `/Members/${HEXHAM_MP.id}/RegisteredInterests?house=1`],
+])('the mock sends only fields that are in sample=%s', async (sampleName, service, path) => {
   const { http } = await startTestServer();
-  const recordedNames = Object.keys(readSample('questions-statements/question').value);
 
-  const { results } = await http.getJson('questions', '/writtenquestions/questions', {
-    params: { askingMemberId: HEXHAM_MP.id },
-  });
+  const mockPaths = listFieldPaths(await http.getJson(service, path));
 
-  expect(recordedNames).toEqual(expect.arrayContaining(Object.keys(results[0].value)));
+  expect(listFieldPaths(readSample(sampleName))).toEqual(expect.arrayContaining(mockPaths));
 });

@@ -21,7 +21,7 @@ const TAB_LABELS = {
   speeches: 'Speeches',
 };
 const MP_TEXTS = {
-  votes: /· ID \d+/,
+  votes: /· ID \d+$/,
   attendance: /Voted in \d+ of/,
   questions: /Awaiting an answer/,
   interests: /Sample entry/,
@@ -41,6 +41,7 @@ const SUBJECTS = [
   { name: 'sinn-fein', member: SINN_FEIN_MP, texts: { ...NON_VOTER_TEXTS, speeches: 'No speeches' } },
 ];
 
+const SCROLL_DURATION_MS = 1_000;
 const MP_PATH = `/member/${HEXHAM_MP.id}`;
 const SPEECH_PATH = getContributionPath(
   getSampleSpeeches(TEST_TODAY).find(({ memberId, html }) => memberId === HEXHAM_MP.id && html.length > 600),
@@ -62,7 +63,7 @@ function buildScrolledScenario(tab, distance) {
   return buildTabScenario(`scrolled-${tab}`, tab, {
     interact: async ({ page }) => {
       await openTab(page, tab);
-      await page.getByText(MP_TEXTS[tab]).first().waitFor();
+      await page.getByText(MP_TEXTS[tab]).filter({ visible: true }).first().waitFor();
       await scrollList(page, distance);
     },
     expectedText: MP_TEXTS[tab],
@@ -73,7 +74,11 @@ function buildSearchScenario(name, searchText, expectedText) {
   return {
     name: `profile-${name}`,
     path: MP_PATH,
-    interact: ({ page }) => page.getByLabel('Search these votes').fill(searchText),
+    interact: async ({ page }) => {
+      await page.getByLabel('Search these votes').click();
+      await page.waitForTimeout(SCROLL_DURATION_MS);
+      await page.keyboard.type(searchText);
+    },
     expectedText,
     settleMs: 1_500,
   };
@@ -127,7 +132,7 @@ export const scenarios = [
     name: 'profile-state-saved',
     path: MP_PATH,
     interact: async ({ page, server }) => {
-      await page.getByText(MP_TEXTS.votes).first().waitFor();
+      await page.getByText(MP_TEXTS.votes).filter({ visible: true }).first().waitFor();
       server.faults.add({ mode: 'serverError' });
       await page.reload();
     },

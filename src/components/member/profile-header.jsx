@@ -8,13 +8,19 @@ import { useMyMp } from '@/hooks/use-roster';
 import { formatLongDate, formatMonth } from '@/lib/date';
 import { formatMajorityPercent } from '@/lib/election';
 import { formatCount, joinDetails } from '@/lib/format';
-import { describeMember, getStatusLabel } from '@/lib/member';
+import { describeMember, getPartyLabel, getStatusLabel } from '@/lib/member';
 import { Avatar } from './avatar';
 import { FollowButton } from './follow-button';
 import { PartyPanel } from './party-panel';
 
-function describeTenure({ startDate, endDate }) {
-  return endDate ? `${formatMonth(startDate)} to ${formatMonth(endDate)}` : `Since ${formatMonth(startDate)}`;
+const TERRITORIAL_SUFFIX = /^((?:Lord|Baroness) (?!Bishop|Archbishop).+?) of .+$/;
+
+/** The dates are those of the membership, not of the party or post on the line above. */
+function describeTenure(member) {
+  const start = formatMonth(member.startDate);
+  const isCommons = member.house === 'commons';
+  if (!member.endDate) return isCommons ? `MP since ${start}` : `In the Lords since ${start}`;
+  return joinDetails(`${start} to ${formatMonth(member.endDate)}`, isCommons && getPartyLabel(member));
 }
 
 /** `savedDate` is the date of the details when they could not be refreshed, else null. */
@@ -64,7 +70,8 @@ export function ProfileHeader({ member, email, electionResult, savedDate }) {
             <Button
               variant={member.house}
               icon="mail"
-              label={`Write to ${member.name}`}
+              label={`Write to ${member.name.replace(TERRITORIAL_SUFFIX, '$1')}`}
+              aria-label={`Write to ${member.name}`}
               className="max-w-full grow-[3]"
               onPress={() => writeToMember(member, email)}
             />

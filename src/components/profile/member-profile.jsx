@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ProfileHeader } from '@/components/member/profile-header';
 import { OfficialLinkButton } from '@/components/ui/official-link-button';
@@ -27,7 +27,7 @@ const TABS = [
   { value: 'speeches', label: 'Speeches' },
 ];
 
-const MIN_STRIP_HEIGHT = 52;
+const MIN_STRIP_HEIGHT = 54;
 const STRIP_STYLE = { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 };
 const TITLE_STYLE = { flex: 1 };
 
@@ -99,7 +99,7 @@ export function MemberProfile({ memberQuery }) {
           style={[STRIP_STYLE, stripStyle]}
           onLayout={(event) => setStripHeight(event.nativeEvent.layout.height)}
         >
-          <View className="bg-background px-4 py-1">
+          <View className="bg-background px-4 pb-1.5 pt-1">
             <PillGroup
               label="Profile sections"
               options={TABS}
@@ -113,7 +113,7 @@ export function MemberProfile({ memberQuery }) {
           {...tab}
           header={
             <>
-              <View className="pb-1" onLayout={handleHeaderLayout} style={{ marginBottom: stripHeight }}>
+              <View className="pb-0.5" onLayout={handleHeaderLayout} style={{ marginBottom: stripHeight }}>
                 <ProfileHeader
                   member={member}
                   email={contact.email}
@@ -127,6 +127,9 @@ export function MemberProfile({ memberQuery }) {
           listProps={{
             ref: listRef,
             onRefresh: refreshProfile,
+            // Focusing the search field scrolls the list, so only a drag may close the keyboard.
+            keyboardDismissMode: 'none',
+            onScrollBeginDrag: Keyboard.dismiss,
             // A short tab is still tall enough to keep the strip pinned.
             contentContainerStyle: { ...contentContainerStyle, minHeight: viewportHeight + headerHeight },
           }}
