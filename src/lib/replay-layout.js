@@ -41,8 +41,8 @@ const LAST_VOTER_DEPARTURE = 0.98 - FLIGHT_DURATION;
 const CURVE_SPREAD = 1_500;
 const GOLDEN_RATIO = 1.618_033_988_75;
 
-/** Returns a repeatable value from 0 to 1 that differs widely between consecutive member ids. */
-const computeScatter = (memberId) => (memberId * GOLDEN_RATIO) % 1;
+/** Returns a repeatable value from 0 to 1 that differs widely between consecutive integers. */
+const computeScatter = (integer) => (integer * GOLDEN_RATIO) % 1;
 
 /** Returns the grid with the largest dots in which dotCount dots fit one lobby. */
 function computeGrid(dotCount) {
@@ -77,15 +77,26 @@ function orderForStack(seats) {
     .flatMap((block) => block.sort((first, second) => computeScatter(first.id) - computeScatter(second.id)));
 }
 
+/** Returns the dots of one lobby in order of departure. Rows fill from the bottom, each in a scattered order. */
 function createStackDots(seats, { side, grid: { columnCount, spacing }, departureInterval }) {
-  return orderForStack(seats).map((seat, index) =>
-    createDot(seat, {
-      side,
-      endX: LOBBY_LEFTS[side] + LOBBY_PADDING + ((index % columnCount) + 0.5) * spacing,
-      endY: STACK_BOTTOM - (Math.floor(index / columnCount) + 0.5) * spacing,
-      departure: FIRST_VOTER_DEPARTURE + index * departureInterval,
-    }),
-  );
+  return orderForStack(seats)
+    .map((seat, index) => ({
+      seat,
+      column: index % columnCount,
+      row: Math.floor(index / columnCount),
+    }))
+    .sort(
+      (first, second) =>
+        first.row - second.row || computeScatter(first.column) - computeScatter(second.column),
+    )
+    .map(({ seat, column, row }, departureIndex) =>
+      createDot(seat, {
+        side,
+        endX: LOBBY_LEFTS[side] + LOBBY_PADDING + (column + 0.5) * spacing,
+        endY: STACK_BOTTOM - (row + 0.5) * spacing,
+        departure: FIRST_VOTER_DEPARTURE + departureIndex * departureInterval,
+      }),
+    );
 }
 
 /** Commons tellers are not counted, so they leave first and stand at the top of their lobby. */

@@ -1,6 +1,6 @@
 import { listSnapshotDivisions } from '@/store/snapshot-divisions';
 import { addDivision } from '../../../dev/mock-server/division-records';
-import { HEXHAM } from '../../../test/support/known-records';
+import { HEXHAM, HEXHAM_MP } from '../../../test/support/known-records';
 import { splitVoters } from '../../../test/support/mock-divisions';
 
 const DIVISION_ID = 800_000;
@@ -11,7 +11,8 @@ const AT_END = { ...WITH_MP, reducedMotion: true };
 
 const copySample = (house) => (server) => {
   const sample = server.state.divisions[house].find(
-    ({ title }) => house === 'lords' || /Third Reading/.test(title),
+    ({ title, ayeIds }) =>
+      house === 'lords' || (/Third Reading/.test(title) && ayeIds.includes(HEXHAM_MP.id)),
   );
   addDivision(server.state, { ...sample, id: DIVISION_ID, ayeCount: sample.ayeCount - 1 });
 };
@@ -88,7 +89,7 @@ export const scenarios = [
     name: 'division-tellers',
     ...commonsDivision,
     interact: scrollToText('See the official record'),
-    expectedText: 'Voted against most of their party',
+    expectedText: 'Tellers count the votes',
   },
   {
     name: 'division-voters',

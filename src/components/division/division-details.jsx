@@ -63,7 +63,7 @@ function TellerSection({ house, voters }) {
       <SectionHeading title="Tellers" />
       <RowGroup className="mb-2">
         {tellers.map((voter) => (
-          <VoterRow key={voter.id} voter={voter} />
+          <VoterRow key={voter.id} voter={voter} subtitle={voter.party.name} />
         ))}
       </RowGroup>
       <Note>{`Tellers count the votes, and ${house === 'lords' ? 'are' : 'aren’t'} included in the tally.`}</Note>

@@ -6,6 +6,7 @@ import { Panel } from '@/components/ui/panel';
 import { useMyConstituency } from '@/hooks/use-roster';
 import { formatLongDate } from '@/lib/date';
 import { getDisplayedVote } from '@/lib/division';
+import { joinDetails } from '@/lib/format';
 import { VoterRow } from './voter-row';
 
 function MyMpRow({ myMp, division, voters }) {
@@ -18,7 +19,8 @@ function MyMpRow({ myMp, division, voters }) {
       />
     );
   }
-  return <VoterRow label="Your MP" voter={voters.find(({ id }) => id === myMp.id) ?? { ...myMp, vote }} />;
+  const voter = voters.find(({ id }) => id === myMp.id) ?? { ...myMp, vote };
+  return <VoterRow voter={voter} subtitle={joinDetails('Your MP', voter.party.name)} />;
 }
 
 /** What my MP did in a Commons division, or why that cannot be shown. */

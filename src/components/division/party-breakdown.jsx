@@ -10,53 +10,61 @@ import { useTheme } from '@/hooks/use-theme';
 import { computePartyBreakdown, getNonVotingReason } from '@/lib/division-voters';
 import { getDivisionVotersPath } from '@/lib/routes';
 
-// Equal widths align the figures in columns.
-const COUNT_CLASSES = {
-  commons: { aye: 'min-w-14', no: 'min-w-14' },
-  lords: { aye: 'min-w-[78px]', no: 'min-w-[104px]' },
-};
-
-function SideCount({ house, side, count }) {
-  const label = side === 'aye' ? HOUSES[house].ayeLabel : HOUSES[house].noLabel;
+function SideCount({ label, side, count, className }) {
   return (
     <Text
       variant={count > 0 ? 'captionStrong' : 'caption'}
       tone={count > 0 ? side : 'secondary'}
       isTabular
-      className={`text-right ${COUNT_CLASSES[house][side]}`}
+      className={className}
     >
       {`${count} ${label}`}
     </Text>
   );
 }
 
+function PartyRow({ house, counts: { party, ayeCount, noCount }, onPress }) {
+  const { getPartyColor } = useTheme();
+  const { ayeLabel, noLabel } = HOUSES[house];
+  const rowProps = { leading: <ColorDot color={getPartyColor(party)} />, title: party.name, onPress };
+
+  const reason = ayeCount + noCount === 0 ? getNonVotingReason({ party }) : null;
+  if (reason) return <ListRow {...rowProps} subtitle={reason} />;
+
+  // "Content" and "Not Content" are too wide to sit beside a party's name.
+  if (house === 'lords') {
+    return (
+      <ListRow {...rowProps}>
+        <View className="flex-row flex-wrap gap-x-3">
+          <SideCount label={ayeLabel} side="aye" count={ayeCount} className="min-w-20" />
+          <SideCount label={noLabel} side="no" count={noCount} />
+        </View>
+      </ListRow>
+    );
+  }
+  const trailing = (
+    <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
+      <SideCount label={ayeLabel} side="aye" count={ayeCount} className="min-w-[52px] text-right" />
+      <SideCount label={noLabel} side="no" count={noCount} className="min-w-12 text-right" />
+      <Icon name="chevron-right" size={18} tone="secondary" />
+    </View>
+  );
+  return <ListRow {...rowProps} trailing={trailing} />;
+}
+
 /** One row for each party, which opens its members. */
 export function PartyBreakdown({ division, voters }) {
   const router = useRouter();
-  const { getPartyColor } = useTheme();
-  const { house } = division;
   return (
     <RowGroup>
-      {computePartyBreakdown(voters).map(({ party, ayeCount, noCount }) => {
-        const reason = ayeCount + noCount === 0 ? getNonVotingReason({ party }) : null;
-        const counts = (
-          <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
-            <SideCount house={house} side="aye" count={ayeCount} />
-            <SideCount house={house} side="no" count={noCount} />
-            <Icon name="chevron-right" size={18} tone="secondary" />
-          </View>
-        );
-        return (
-          <ListRow
-            key={party.id}
-            leading={<ColorDot color={getPartyColor(party)} />}
-            title={party.name}
-            subtitle={reason}
-            trailing={reason ? null : counts}
-            onPress={() => router.push(getDivisionVotersPath(division, party.id))}
-          />
-        );
-      })}
+      {computePartyBreakdown(voters).map((counts) => (
+        <PartyRow
+          key={counts.party.id}
+          house={division.house}
+          counts={counts}
+          onPress={() => router.push(getDivisionVotersPath(division, counts.party.id))}
+        />
+      ))}
     </RowGroup>
   );
 }

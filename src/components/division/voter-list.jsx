@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { StaleBanner } from '@/components/ui/banner';
 import { ListBody } from '@/components/ui/list-body';
@@ -9,8 +9,8 @@ import { StateView } from '@/components/ui/state-view';
 import { Text } from '@/components/ui/text';
 import { formatShortDate } from '@/lib/date';
 import { getVoteLabel } from '@/lib/division';
-import { joinDetails } from '@/lib/format';
 import { listVoteFilters } from '@/lib/division-voters';
+import { joinDetails } from '@/lib/format';
 import { buildSearchText, classifyQuery, createMatcher, MAX_SEARCH_LENGTH } from '@/lib/search-text';
 import { VoterRow } from './voter-row';
 
@@ -36,8 +36,10 @@ export function VoterList({ record, voters }) {
   const [filterValue, setFilterValue] = useState(ALL_VOTES);
   const queryClass = classifyQuery(query);
 
-  const filters = listVoteFilters(voters);
-  const searchTexts = buildSearchTexts(voters);
+  // React Compiler would recompute both on each keystroke, because it cannot tell that filterByQuery only reads them.
+  const filters = useMemo(() => listVoteFilters(voters), [voters]);
+  const searchTexts = useMemo(() => buildSearchTexts(voters), [voters]);
+  const isOneParty = voters.every(({ party }) => party === voters[0].party);
   const filteredVoters = filters.find(({ value }) => value === filterValue)?.voters ?? voters;
   const shownVoters = filterByQuery(filteredVoters, searchTexts, query);
   const options = filters.map(({ value, voters: { length } }) => ({
@@ -77,7 +79,10 @@ export function VoterList({ record, voters }) {
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item, index }) => (
         <PanelSegment isFirst={index === 0} isLast={index === shownVoters.length - 1}>
-          <VoterRow voter={item} />
+          <VoterRow
+            voter={item}
+            subtitle={isOneParty ? (item.constituencyName ?? item.party.name) : undefined}
+          />
         </PanelSegment>
       )}
       ListHeaderComponent={header}

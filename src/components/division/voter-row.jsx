@@ -9,13 +9,13 @@ function getVoteNote(voter) {
   return hasNoVote(voter) ? getNonVotingReason(voter) : null;
 }
 
-/** One voter from listVoters, with their party on the day and their vote. `label` precedes the party. */
-export function VoterRow({ voter, label }) {
+/** One voter from listVoters, with their party on the day and their vote. */
+export function VoterRow({ voter, subtitle = joinDetails(voter.party.name, voter.constituencyName) }) {
   const note = getVoteNote(voter);
   return (
     <MemberRow
       member={voter}
-      subtitle={joinDetails(label, voter.party.name, voter.constituencyName)}
+      subtitle={subtitle}
       trailing={<VoteBadge vote={voter.vote} house={voter.house} />}
     >
       {note && (

@@ -7,7 +7,8 @@ import { formatMargin, getResultNote } from '@/lib/division-notes';
 import { classifyDivision } from '@/lib/division-question';
 
 const HERO_CLASSES = { commons: 'bg-commons', lords: 'bg-lords' };
-const HEADLINE_CLASSES = 'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3';
+const HEADLINE_CLASSES =
+  'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-2';
 
 /** The result, with what an Aye meant. Until `hasEnded` it offers to skip, in the space that the result will take. */
 export function ResultBanner({ division, hasEnded, onSkip }) {

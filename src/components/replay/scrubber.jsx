@@ -62,7 +62,7 @@ export function Scrubber({ playback, color }) {
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS does not derive its adjustable trait from role="slider".
         accessibilityRole="adjustable"
         aria-label="Replay position"
         aria-valuemin={0}

@@ -9,8 +9,8 @@ import { RecordView } from '@/components/ui/record-view';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { useDivision, useDivisionReference } from '@/hooks/use-division';
-import { getDivisionPath } from '@/lib/routes';
 import { getDivisionUrl } from '@/lib/division';
+import { getDivisionPath } from '@/lib/routes';
 
 function DivisionScreen({ reference }) {
   const record = useDivision(reference);
