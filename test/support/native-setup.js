@@ -1,10 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
+// The library's own cleanup yields first, which lets a pending response update the tree outside act().
+afterEach(cleanupAsync);
 
 // Jest has no layout engine: FlashList gets a phone-sized viewport and rows of a typical height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
