@@ -10,7 +10,7 @@ import { useQuestion } from '@/hooks/use-member-records';
 import { getQuestionUrl } from '@/lib/question';
 import { parseRouteId } from '@/lib/routes';
 
-const TITLE = 'Written question';
+const TITLE = 'Question';
 const NOT_FOUND = { title: 'Question not found', message: 'Parliament has no record of this question.' };
 
 function IdentifiedQuestion({ questionId }) {

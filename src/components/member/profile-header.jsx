@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
@@ -13,6 +13,8 @@ import { Avatar } from './avatar';
 import { FollowButton } from './follow-button';
 import { PartyPanel } from './party-panel';
 
+// With less room than this, times the font scale, the name wraps below the photo so that no word breaks.
+const MIN_NAME_WIDTH = 160;
 const TERRITORIAL_SUFFIX = /^((?:Lord|Baroness) (?!Bishop|Archbishop).+?) of .+$/;
 
 /** The dates are those of the membership, not of the party or post on the line above. */
@@ -28,13 +30,14 @@ export function ProfileHeader({ member, email, electionResult, savedDate }) {
   const photoUrl = useMemberPhotoUrl(member.id);
   const isMyMp = useMyMp()?.id === member.id && member.status !== 'former';
   const writeToMember = useWriteToMember();
+  const { fontScale } = useWindowDimensions();
   const statusLabel = getStatusLabel(member);
 
   return (
     <PartyPanel party={member.party}>
       <View className="flex-row flex-wrap items-center gap-3">
         <Avatar member={member} size={76} photoUrl={photoUrl} />
-        <View className="shrink grow basis-40 gap-0.5">
+        <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text role="heading" variant="title">
             {member.name}
           </Text>

@@ -83,7 +83,7 @@ export function QuestionView({ question }) {
         </Text>
         <QuestionStatus question={question} />
       </View>
-      <SectionHeading title="Question" hint={`Asked ${formatShortDate(question.askedOn)}`} />
+      <SectionHeading title="Written question" hint={`Asked ${formatShortDate(question.askedOn)}`} />
       <AuthoredText
         memberId={question.askingMemberId}
         byline={null}
