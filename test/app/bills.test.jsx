@@ -224,6 +224,13 @@ describe('a bill', () => {
     expect(screen.getByText('Sample Bill')).toBeOnTheScreen();
   });
 
+  test.each(Object.keys(FAULT_HANDLERS))('shows a message after fault mode=%s', async (mode) => {
+    const requestTimeoutMs = mode === 'timeout' ? 50 : undefined;
+    await renderBill({}, { fault: { mode, urlPart: '/Bills/1' }, requestTimeoutMs });
+
+    expect(await screen.findByText(/^(Couldn’t load this|Bill not found)$/)).toBeOnTheScreen();
+  });
+
   test('is unavailable offline when it is not saved', async () => {
     await renderBill({}, { isOnline: false });
 

@@ -118,6 +118,12 @@ describe('a petition', () => {
     );
   });
 
+  test.each(['serverError', 'html', 'missingFields'])('offers a retry after fault mode=%s', async (mode) => {
+    await renderPetition({}, { fault: { mode } });
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   test('gives the reason for a rejection', async () => {
     await renderPetition({ state: 'rejected', rejectionReason: 'Sample reason.' });
 

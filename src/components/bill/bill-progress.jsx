@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui/text';
+import { FixedText } from '@/components/ui/fixed-text';
 import { HOUSES } from '@/constants/houses';
+import { TEXT_SIZES } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { getBillProgress, hasBillEnded } from '@/lib/bill';
 
@@ -11,6 +12,7 @@ const styles = StyleSheet.create({
   step: { flex: 1, height: 6, borderRadius: 3 },
   houseGroup: { flex: 1 },
   finalGroup: { minWidth: '16%' },
+  label: { textAlign: 'left' },
 });
 
 /** Returns the color token of each kind of step. */
@@ -42,9 +44,14 @@ export function BillProgress({ bill, isOnHero = false, hasLabels = false }) {
               ))}
             </View>
             {hasLabels && (
-              <Text variant="footnote" tone={isOnHero ? 'onHeroSecondary' : 'secondary'}>
+              <FixedText
+                family="regular"
+                fontSize={TEXT_SIZES.footnote.fontSize}
+                color={isOnHero ? colors.onHeroSecondary : colors.secondary}
+                style={styles.label}
+              >
                 {HOUSES[house]?.name ?? FINAL_GROUP_LABEL}
-              </Text>
+              </FixedText>
             )}
           </View>
         );

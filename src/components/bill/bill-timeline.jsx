@@ -50,7 +50,7 @@ function StageRow({ stage, bill, asOf, isFirst, isLast }) {
       />
       <View className="flex-1 py-2">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text variant={isMain ? 'bodyStrong' : 'caption'} className="shrink grow basis-32">
+          <Text variant={isMain ? 'bodyStrong' : 'caption'} className="shrink">
             {stage.name}
           </Text>
           {house && (

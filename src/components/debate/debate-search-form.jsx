@@ -57,8 +57,8 @@ export function DebateSearchForm({ onSearch }) {
   }
 
   return (
-    <View className="pb-1.5">
-      <View className="flex-row flex-wrap items-start gap-2.5 pb-1.5">
+    <View className="gap-1 pb-1.5">
+      <View className="flex-row flex-wrap items-start gap-2.5 pb-0.5">
         <Controller
           control={control}
           name="query"
@@ -101,7 +101,7 @@ export function DebateSearchForm({ onSearch }) {
         )}
       />
       {period === 'custom' && (
-        <RowGroup className="mb-1 mt-1.5">
+        <RowGroup className="mb-1 mt-0.5">
           {DATE_FIELDS.map(({ name, label }) => (
             <Controller
               key={name}
