@@ -85,6 +85,8 @@ function convertSponsor({ member, organisation }) {
 export const BillDetailSchema = v.pipe(
   v.object({
     ...BILL_ENTRIES,
+    // Without its sessions, a bill that was carried over would be shown as lapsed.
+    includedSessionIds: v.pipe(v.array(IdSchema), v.nonEmpty()),
     longTitle: OptionalTextSchema,
     sponsors: v.nullish(v.array(SponsorSchema), []),
   }),

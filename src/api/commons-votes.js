@@ -87,7 +87,7 @@ function convertMemberVote({ MemberId, MemberVotedAye, MemberVotedNo, MemberWasT
   if (MemberVotedAye && MemberVotedNo) return 'both';
   if (MemberVotedAye) return MemberWasTeller ? 'teller_aye' : 'aye';
   if (MemberVotedNo) return MemberWasTeller ? 'teller_no' : 'no';
-  return 'absent';
+  return MemberWasTeller ? 'teller' : 'absent';
 }
 
 /** Returns the division record of lib/division.js. */

@@ -14,7 +14,7 @@ const ElectionResultSchema = v.object({
     isGeneralElection: v.boolean(),
     majority: CountSchema,
     turnout: v.pipe(CountSchema, v.minValue(1)),
-    candidates: v.array(CandidateSchema),
+    candidates: v.pipe(v.array(CandidateSchema), v.nonEmpty()),
   }),
 });
 

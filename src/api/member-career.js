@@ -20,7 +20,8 @@ const EntriesSchema = v.nullable(
 const BiographySchema = v.object({
   value: v.object({
     representations: EntriesSchema,
-    houseMemberships: EntriesSchema,
+    // Every member has one, so an empty list is a service fault.
+    houseMemberships: v.pipe(EntriesSchema, v.nonEmpty()),
     partyAffiliations: EntriesSchema,
     governmentPosts: EntriesSchema,
     oppositionPosts: EntriesSchema,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { HOUSE_NUMBERS } from './members';
+import { buildOffsetPage } from './offset-page';
 import { CountSchema, DateSchema, IdSchema, parseBody, TextSchema } from './schema';
 
 const PAGE_SIZE = 20;
@@ -53,6 +54,6 @@ export async function fetchPeerVotePage(http, { memberId, pageNumber }, { signal
   const { votes, totalCount } = parsePeerVotes(
     await http.getJson('members', `/Members/${memberId}/Voting`, options),
   );
-  const hasMore = votes.length > 0 && pageNumber * PAGE_SIZE < totalCount;
-  return { items: votes, totalCount, nextCursor: hasMore ? pageNumber + 1 : null };
+  const page = buildOffsetPage(votes, { skip: (pageNumber - 1) * PAGE_SIZE, totalCount });
+  return { ...page, nextCursor: page.nextCursor === null ? null : pageNumber + 1 };
 }

@@ -52,10 +52,10 @@ const AttributesSchema = v.object({
 
 const PetitionItemSchema = v.object({ id: IdSchema, attributes: AttributesSchema });
 
-const PetitionPageSchema = v.object({
-  links: v.object({ next: v.nullable(v.string()) }),
-  data: v.array(PetitionItemSchema),
-});
+const PetitionPageSchema = v.pipe(
+  v.object({ links: v.object({ next: v.nullable(v.string()) }), data: v.array(PetitionItemSchema) }),
+  v.check(({ links, data }) => data.length > 0 || links.next === null),
+);
 
 const PetitionDetailSchema = v.object({ data: PetitionItemSchema });
 
@@ -81,7 +81,7 @@ function convertPetition({ id, attributes }) {
 /** Returns `{ items, nextCursor }`. The cursor is the page number, or null after the last page. */
 export function parsePetitionPage(body, page) {
   const { links, data } = parseBody(PetitionPageSchema, body, 'Petitions');
-  return { items: data.map(convertPetition), nextCursor: links.next && data.length > 0 ? page + 1 : null };
+  return { items: data.map(convertPetition), nextCursor: links.next ? page + 1 : null };
 }
 
 /**

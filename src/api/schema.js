@@ -7,7 +7,7 @@ export function parseBody(schema, body, responseName) {
   if (result.success) return result.output;
   const [issue] = result.issues;
   throw new ApiError(
-    `${responseName} response is invalid at path=${v.getDotPath(issue) ?? '(root)'}, expected ${issue.expected}`,
+    `${responseName} response is invalid at path=${v.getDotPath(issue) ?? '(root)'}, expected ${issue.expected ?? 'consistent fields'}`,
     { kind: 'malformed' },
   );
 }

@@ -13,7 +13,8 @@ const STATUSES_BY_NOTICE = { offline: 'offline', failed: 'error' };
 
 /**
  * Returns the result of useRecord for a member, with a roster member's `data` ready on the first render.
- * `isSettled` is false while a request may still change their dates or status.
+ * `isSettled` is false while a request may still change their dates or status. `data.confirmedDate` is the last date
+ * on which those are known: the member may have left since, so no later division counts as missed.
  */
 export function useMember(memberId) {
   const roster = useRoster();
@@ -36,7 +37,7 @@ export function useMember(memberId) {
   return {
     ...query,
     status: 'ready',
-    data: { ...member, isDeputySpeaker },
+    data: { ...member, isDeputySpeaker, confirmedDate: query.asOf ?? roster.asOf },
     isSettled: query.isFetched || query.notice !== null || query.asOf === today,
   };
 }

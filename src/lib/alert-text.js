@@ -13,6 +13,7 @@ const VOTE_PHRASES = {
   aye: 'voted Aye',
   no: 'voted No',
   both: 'voted in both lobbies',
+  teller: 'was a teller',
   teller_aye: 'was a teller for the Ayes',
   teller_no: 'was a teller for the Noes',
 };

@@ -6,9 +6,9 @@ import { getAttendanceWindow } from '@/lib/attendance';
 const COUNT_FETCHERS = { commons: fetchCommonsDivisionCount, lords: fetchLordsDivisionCount };
 
 /** Returns `{ startDate, endDate, votedCount, heldCount }`. votedCount includes divisions as a teller. */
-export async function fetchAttendance({ http, clock }, member, options) {
+export async function fetchAttendance({ http }, member, options) {
   const fetchCount = COUNT_FETCHERS[member.house];
-  const dates = getAttendanceWindow(member, clock.getToday());
+  const dates = getAttendanceWindow(member, member.confirmedDate);
   const [votedCount, heldCount] = await Promise.all([
     fetchCount(http, { ...dates, memberId: member.id }, options),
     fetchCount(http, dates, options),

@@ -1,5 +1,7 @@
+import { ApiError } from '@/api/api-error';
 import {
   COMMONS_VOTES_PAGE_SIZE,
+  fetchCommonsDivisionCount,
   fetchCommonsDivisionPage,
   fetchCommonsMemberVotePage,
 } from '@/api/commons-votes';
@@ -19,6 +21,19 @@ const FIRST_PEER_CURSOR = 1;
 const isFullPage = (rows) => rows.length >= COMMONS_VOTES_PAGE_SIZE;
 const advanceCursor = ({ period, skip }, rows) => ({ period, skip: skip + rows.length });
 
+// On their last day, a member may have left before the division.
+const isKnownToSit = ({ endDate, confirmedDate }, date) => date !== endDate && date <= confirmedDate;
+
+/** Throws unless the count route agrees. A faulty empty list would show every division as "No vote recorded". */
+async function verifyNoVotes(http, filters, options) {
+  const votedCount = await fetchCommonsDivisionCount(http, filters, options);
+  if (votedCount > 0) {
+    throw new ApiError(`Member voting returned 0 rows, expected votedCount=${votedCount}`, {
+      kind: 'malformed',
+    });
+  }
+}
+
 /** Returns a Map from division id to vote that covers `divisions`, so a missing id is a missed division. */
 async function fetchCoveringVotes(http, { memberId, searchTerm, divisions }, options) {
   const dates = divisions.map(({ date }) => date).sort();
@@ -31,6 +46,7 @@ async function fetchCoveringVotes(http, { memberId, searchTerm, divisions }, opt
     if (!isFullPage(rows)) break;
     skip += rows.length;
   }
+  if (divisions.length > 0 && votesByDivisionId.size === 0) await verifyNoVotes(http, filters, options);
   return votesByDivisionId;
 }
 
@@ -43,8 +59,7 @@ async function fetchMembershipPage(http, { member, searchTerm, cursor }, options
 
   const items = divisions
     .map((division) => ({ division, vote: votes.get(division.id) ?? 'absent' }))
-    // On their last day, a member may have left before the division.
-    .filter(({ division, vote }) => vote !== 'absent' || division.date !== member.endDate);
+    .filter(({ division, vote }) => vote !== 'absent' || isKnownToSit(member, division.date));
   return {
     items,
     nextCursor: isFullPage(divisions) ? advanceCursor(cursor, divisions) : FIRST_EARLIER_CURSOR,

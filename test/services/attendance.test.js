@@ -5,6 +5,7 @@ import { fetchAttendance } from '@/services/attendance';
 import { addDivision } from '../../dev/mock-server/division-records';
 import { HEXHAM_MP, PEER_WITH_SHARED_EMAIL } from '../support/known-records';
 import { createTestRuntime } from '../support/test-runtime';
+import { TEST_TODAY } from '../support/test-time';
 
 const TODAY = '2027-01-11';
 const MP = {
@@ -14,6 +15,7 @@ const MP = {
   status: 'active',
   startDate: '2024-07-04',
   endDate: null,
+  confirmedDate: TEST_TODAY,
 };
 const PEER = { ...MP, id: PEER_WITH_SHARED_EMAIL.id, house: 'lords' };
 
@@ -35,6 +37,14 @@ describe('fetchAttendance', () => {
     const { runtime } = await createRuntimeWithDivisions([{ house: member.house, noTellerIds: [member.id] }]);
 
     expect(await fetchAttendance(runtime, member)).toMatchObject({ votedCount: 1, heldCount: 1 });
+  });
+
+  test('counts no division after the last date on which the member is known to sit', async () => {
+    const { runtime } = await createRuntimeWithDivisions([{}]);
+
+    expect(
+      (await fetchAttendance(runtime, { ...MP, confirmedDate: addDaysToDate(TEST_TODAY, -1) })).heldCount,
+    ).toBe(0);
   });
 
   test('counts a vote in both lobbies once', async () => {

@@ -4,8 +4,15 @@ import { fetchVoteHistoryPage } from '@/services/vote-history';
 import { addDivision, findMockVote } from '../../dev/mock-server/division-records';
 import { HEXHAM_MP, PEER_WITH_SHARED_EMAIL } from '../support/known-records';
 import { startTestServer } from '../support/test-server';
+import { TEST_TODAY } from '../support/test-time';
 
-const MP = { id: HEXHAM_MP.id, house: 'commons', startDate: '2026-03-05', endDate: null };
+const MP = {
+  id: HEXHAM_MP.id,
+  house: 'commons',
+  startDate: '2026-03-05',
+  endDate: null,
+  confirmedDate: TEST_TODAY,
+};
 const PEER = { id: PEER_WITH_SHARED_EMAIL.id, house: 'lords' };
 
 /** Starts a server whose only Commons divisions have the given fields. */
@@ -41,6 +48,19 @@ describe('an MP’s history', () => {
     const { http } = await startServerWithDivisions([fields]);
 
     expect(await fetchVotes(http, MP)).toEqual([expectedVote]);
+  });
+
+  test('reports no missed division after the last date on which the member is known to sit', async () => {
+    const { http } = await startServerWithDivisions([{}]);
+
+    expect(await fetchVotes(http, { ...MP, confirmedDate: addDaysToDate(TEST_TODAY, -1) })).toEqual([]);
+  });
+
+  test('rejects an empty list of votes that the count contradicts', async () => {
+    const { http, faults } = await startServerWithDivisions([{ ayeIds: [MP.id] }]);
+    faults.add({ mode: 'emptyList', urlPart: 'membervoting' });
+
+    await expect(fetchVotes(http, MP)).rejects.toMatchObject({ kind: 'malformed' });
   });
 
   test('reports every division once with its true vote, wherever the pages divide', async () => {
