@@ -8,10 +8,9 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { BILL_FILTERS } from '@/constants/bill-stages';
 import { useBills } from '@/hooks/use-bills';
-import { classifyQuery, MAX_SEARCH_LENGTH } from '@/lib/search-text';
+import { classifyQuery, getQueryError } from '@/lib/search-text';
 
 const [ALL_STAGES] = BILL_FILTERS;
-const TOO_LONG_MESSAGE = `That’s too long to search. Use ${MAX_SEARCH_LENGTH} characters or fewer.`;
 
 function getEmptyState({ filter, isSearching, showAllStages }) {
   const action = filter === ALL_STAGES ? undefined : { label: 'Show all stages', onPress: showAllStages };
@@ -45,7 +44,7 @@ export default function BillsScreen() {
               label="Search bills by title"
               value={searchText}
               onChangeText={setSearchText}
-              errorMessage={queryKind === 'tooLong' ? TOO_LONG_MESSAGE : null}
+              errorMessage={getQueryError(searchText)}
             />
             <PillGroup
               label="Current stage"
@@ -58,11 +57,6 @@ export default function BillsScreen() {
         renderRow={(bill) => <BillRow bill={bill} asOf={query.asOf} />}
         empty={getEmptyState({ filter, isSearching: queryKind === 'valid', showAllStages })}
         skeleton={<ProgressRowSkeleton />}
-        notFound={{
-          title: 'Bills aren’t available',
-          message: 'Parliament’s service has no list of bills just now.',
-          action: { label: 'Try again', icon: 'refresh-cw', onPress: query.refresh },
-        }}
       />
     </Screen>
   );

@@ -48,11 +48,6 @@ export default function DebateSearchScreen() {
         )}
         empty={filters ? NO_RESULTS : INTRODUCTION}
         offlineMessage={OFFLINE_MESSAGE}
-        notFound={{
-          title: 'Search isn’t available',
-          message: 'Hansard’s search isn’t answering just now.',
-          action: { label: 'Try again', icon: 'refresh-cw', onPress: search.refresh },
-        }}
       />
     </Screen>
   );

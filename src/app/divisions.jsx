@@ -9,7 +9,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { HOUSES } from '@/constants/houses';
 import { useRecentDivisions } from '@/hooks/use-division';
 import { formatLongDate } from '@/lib/date';
-import { classifyQuery, MAX_SEARCH_LENGTH } from '@/lib/search-text';
+import { classifyQuery, getQueryError } from '@/lib/search-text';
 import { formatWeekday } from '@/lib/week';
 
 const HOUSE_OPTIONS = Object.entries(HOUSES).map(([value, { name }]) => ({ value, label: name }));
@@ -56,7 +56,7 @@ export default function RecentDivisionsScreen() {
           value={text}
           onChangeText={changeText}
           onSubmitEditing={() => !isTooLong && setSearchTerm(text.trim())}
-          errorMessage={isTooLong ? `Use ${MAX_SEARCH_LENGTH} characters or fewer.` : null}
+          errorMessage={getQueryError(text)}
         />
         <PillGroup label="House" options={HOUSE_OPTIONS} value={house} house={house} onChange={setHouse} />
       </View>

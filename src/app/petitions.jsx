@@ -39,11 +39,6 @@ export default function PetitionsScreen() {
             'Petitions start afresh after each general election. Try another list, or come back later.',
         }}
         skeleton={<ProgressRowSkeleton />}
-        notFound={{
-          title: 'Petitions aren’t available',
-          message: 'Parliament’s service has no list of petitions just now.',
-          action: { label: 'Try again', icon: 'refresh-cw', onPress: query.refresh },
-        }}
       />
     </Screen>
   );

@@ -1,5 +1,4 @@
-import { getSnapshotCredits } from '@/store/credits';
-import { getSnapshotDate } from '@/store/snapshot';
+import { getSnapshotCredits , getSnapshotDate } from '@/store/snapshot';
 import { useRuntime } from './use-runtime';
 
 /** Returns `{ version, snapshotDate, credits }`. */

@@ -77,6 +77,8 @@ export function usePagedRecords({
 
   return {
     ...state,
+    // A list always exists, so a 404 is a service fault that can be retried.
+    status: state.status === 'notFound' ? 'error' : state.status,
     data: state.data?.items,
     totalCount: pages?.[0].totalCount ?? null,
     getItemKey,

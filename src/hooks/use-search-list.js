@@ -1,7 +1,5 @@
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { classifyQuery, MAX_SEARCH_LENGTH } from '@/lib/search-text';
-
-const TOO_LONG_MESSAGE = `That’s too long to search for. Use ${MAX_SEARCH_LENGTH} characters or fewer.`;
+import { classifyQuery, getQueryError } from '@/lib/search-text';
 
 /**
  * Searches `items` on the phone as the user types, with the stable function `searchItems(items, query)`.
@@ -24,7 +22,7 @@ export function useSearchList(items, searchItems) {
     setQueryText(text);
   }
 
-  const errorMessage = classifyQuery(query) === 'tooLong' ? TOO_LONG_MESSAGE : null;
+  const errorMessage = getQueryError(query);
   return {
     result,
     setQuery,

@@ -5,6 +5,10 @@ export function useIsOnline() {
   return useStore(useRuntime().connectionStore, (state) => state.isOnline);
 }
 
+export function useIsSyncing() {
+  return useStore(useRuntime().syncScheduler.store, (state) => state.isSyncing);
+}
+
 /** Returns `{ notice, syncNow }`. `notice` is 'offline', 'failed' or null, as StaleBanner takes it. */
 export function useSync() {
   const { syncScheduler } = useRuntime();

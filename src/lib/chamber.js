@@ -1,4 +1,4 @@
-import { groupByKey } from './collections';
+import { compareStrings, groupByKey } from './collections';
 import { getMemberSubtitle } from './member';
 import { HEMICYCLE_CENTER, HEMICYCLE_WIDTH } from './seat-layout';
 import { arrangeSeats } from './seat-order';
@@ -37,7 +37,7 @@ export function countPartySeats(seats) {
       name: party?.name ?? 'Vacant',
       seatCount: otherSeats.length + 1,
     }))
-    .sort((first, second) => second.seatCount - first.seatCount);
+    .sort((first, second) => second.seatCount - first.seatCount || compareStrings(first.name, second.name));
 }
 
 /**

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { addDaysToDate } from './date';
+import { formatTooLongMessage } from './search-text';
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 200;
@@ -7,7 +8,7 @@ const MAX_QUERY_LENGTH = 200;
 const MAX_INPUT_LENGTH = 10 * MAX_QUERY_LENGTH;
 
 const TOO_SHORT_MESSAGE = `Enter at least ${MIN_QUERY_LENGTH} characters.`;
-const TOO_LONG_MESSAGE = `That’s too long to search. Use ${MAX_QUERY_LENGTH} characters or fewer.`;
+const TOO_LONG_MESSAGE = formatTooLongMessage(MAX_QUERY_LENGTH);
 const DATE_ORDER_MESSAGE = 'The end date can’t be before the start date.';
 
 const PERIOD_DAY_COUNTS = { month: 30, year: 365 };

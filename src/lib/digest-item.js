@@ -1,5 +1,5 @@
 import { HOUSES } from '@/constants/houses';
-import { getResultLabel } from './division';
+import { getResultLabel, getTitleNote } from './division';
 import { formatQuantity, joinDetails } from './format';
 import { getBillPath, getDivisionPath, getPetitionPath } from './routes';
 
@@ -23,6 +23,7 @@ export function buildDivisionItem(division) {
     refId: getDivisionRefId(division),
     headline: division.title,
     body: joinDetails(
+      getTitleNote(division),
       getResultLabel(division),
       formatDivisionCounts(division),
       `${HOUSES[division.house].name} ID ${division.id}`,

@@ -18,6 +18,7 @@ const LORDS_MIN_VOTE_COUNT = 30;
 export const CLOSURE_MIN_AYE_COUNT = 100;
 
 const CLOSURE_TITLE = /(^|[:(–-] ?)(closure( motion)?|motion for closure)\)?($|:)|question be now put/i;
+const BARE_BILL_TITLE = /\bBill( \[HL\])?$/;
 const LEGISLATION_TITLE = /\bBill\b|\b(Regulations|Order|Rules) \d{4}\b/;
 
 const AYE_LOBBY_VOTES = ['aye', 'both', 'teller_aye'];
@@ -126,6 +127,11 @@ export function getResultLabel({ house, result }) {
     threshold_not_met: `Not carried: closure needs ${CLOSURE_MIN_AYE_COUNT} Ayes`,
     inquorate: 'Too few voted to decide',
   }[result];
+}
+
+/** A Lords title is often only a bill's name, and its result must not be read as the fate of that bill. */
+export function getTitleNote({ house, title }) {
+  return house === 'lords' && BARE_BILL_TITLE.test(title) ? 'One vote during this bill’s passage' : null;
 }
 
 /** '2 Sep 2026 · Division 64 · ID 2416' */

@@ -42,3 +42,11 @@ export function classifyQuery(query) {
   if (length === 0) return 'empty';
   return length > MAX_SEARCH_LENGTH ? 'tooLong' : 'valid';
 }
+
+export const formatTooLongMessage = (maxLength) =>
+  `That’s too long to search for. Use ${maxLength} characters or fewer.`;
+
+/** Returns the message for the field that holds `query`, or null when it is acceptable. */
+export function getQueryError(query) {
+  return classifyQuery(query) === 'tooLong' ? formatTooLongMessage(MAX_SEARCH_LENGTH) : null;
+}

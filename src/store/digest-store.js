@@ -39,10 +39,8 @@ export function createDigestStore({ recordCache }) {
 
     /** Replaces the digest of the same week. Beyond MAX_SAVED_DIGEST_COUNT, the oldest other week is removed. */
     async save(digest) {
-      const otherDigests = fetchedDigests
-        .filter(({ weekStart }) => weekStart !== digest.weekStart)
-        .sort(compareNewestFirst);
-      setFetchedDigests([digest, ...otherDigests].slice(0, MAX_SAVED_DIGEST_COUNT));
+      const otherDigests = fetchedDigests.filter(({ weekStart }) => weekStart !== digest.weekStart);
+      setFetchedDigests([digest, ...otherDigests].slice(0, MAX_SAVED_DIGEST_COUNT).sort(compareNewestFirst));
       await recordCache.write(DIGESTS_RECORD_KEY, fetchedDigests, { isPinned: true });
     },
   };

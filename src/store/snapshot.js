@@ -11,6 +11,11 @@ export function getSnapshotDate() {
   return require('@/data/metadata.json').asOf;
 }
 
+/** Returns the attribution sentences of the bundled data. */
+export function getSnapshotCredits() {
+  return require('@/data/metadata.json').credits;
+}
+
 export function loadSnapshotRoster() {
   return decodeRoster(require('@/data/roster.json'));
 }

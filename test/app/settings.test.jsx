@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@/constants/time';
 import { getDivisionPath, getMemberPath } from '@/lib/routes';
-import { getSnapshotCredits } from '@/store/credits';
+import { getSnapshotCredits } from '@/store/snapshot';
 import { PREFERENCES_STORAGE_KEY } from '@/store/preferences-store';
 import { createFakeNotifier } from '../fakes/fake-notifier';
 import { addMySpeech, addMyVote, FOLLOWING_PREFERENCES } from '../support/alert-runtime';

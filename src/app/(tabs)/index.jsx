@@ -10,7 +10,7 @@ import { PendingView } from '@/components/ui/record-view';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { useNewestDigest, useWeekDigest } from '@/hooks/use-digest';
-import { useIsSyncing } from '@/hooks/use-is-syncing';
+import { useIsSyncing } from '@/hooks/use-sync';
 import { useTheme } from '@/hooks/use-theme';
 
 export default function ThisWeekScreen() {

@@ -5,7 +5,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { HOUSES } from '@/constants/houses';
 import { useLocalDivision } from '@/hooks/use-division';
 import { useMyMp } from '@/hooks/use-roster';
-import { formatDivisionDetails, getDisplayedVote, getResultLabel } from '@/lib/division';
+import { formatDivisionDetails, getDisplayedVote, getResultLabel, getTitleNote } from '@/lib/division';
 import { joinDetails } from '@/lib/format';
 import { getDivisionPath } from '@/lib/routes';
 import { SplitBar } from './split-bar';
@@ -24,6 +24,7 @@ export function DivisionRow({ division }) {
   // A saved copy has the official figures that a provisional summary lacks.
   const summary = division.isProvisional ? (localDivision ?? division) : division;
   const { house, title, ayeCount, noCount, isProvisional } = summary;
+  const titleNote = getTitleNote(summary);
 
   return (
     <Touchable className="gap-2 px-3.5 py-3" onPress={() => router.push(getDivisionPath(division))}>
@@ -32,6 +33,11 @@ export function DivisionRow({ division }) {
           {joinDetails(formatDivisionDetails(summary), isProvisional && 'Provisional count')}
         </Text>
         <Text variant="bodyStrong">{title}</Text>
+        {titleNote && (
+          <Text variant="caption" tone="secondary">
+            {titleNote}
+          </Text>
+        )}
       </View>
       <SplitBar ayeCount={ayeCount} noCount={noCount} />
       <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1.5">

@@ -11,7 +11,7 @@ import { formatShortDate } from '@/lib/date';
 import { getVoteLabel } from '@/lib/division';
 import { listVoteFilters } from '@/lib/division-voters';
 import { joinDetails } from '@/lib/format';
-import { buildSearchText, classifyQuery, createMatcher, MAX_SEARCH_LENGTH } from '@/lib/search-text';
+import { buildSearchText, classifyQuery, createMatcher, getQueryError } from '@/lib/search-text';
 import { VoterRow } from './voter-row';
 
 const ALL_VOTES = 'all';
@@ -34,7 +34,6 @@ export function VoterList({ record, voters }) {
   const { house, title, date, isProvisional } = record.data;
   const [query, setQuery] = useState('');
   const [filterValue, setFilterValue] = useState(ALL_VOTES);
-  const queryClass = classifyQuery(query);
 
   // React Compiler would recompute both on each keystroke, because it cannot tell that filterByQuery only reads them.
   const filters = useMemo(() => listVoteFilters(voters), [voters]);
@@ -61,7 +60,7 @@ export function VoterList({ record, voters }) {
         label={house === 'commons' ? 'Search by name or constituency' : 'Search by name'}
         value={query}
         onChangeText={setQuery}
-        errorMessage={queryClass === 'tooLong' ? `Use ${MAX_SEARCH_LENGTH} characters or fewer.` : null}
+        errorMessage={getQueryError(query)}
       />
       <PillGroup
         label="Vote"

@@ -9,10 +9,11 @@ import { Touchable } from '@/components/ui/touchable';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useVoteHistory } from '@/hooks/use-member-records';
 import { formatShortDate } from '@/lib/date';
+import { getTitleNote } from '@/lib/division';
 import { joinDetails } from '@/lib/format';
 import { getNonVotingReason } from '@/lib/non-voting-reason';
 import { getDivisionPath } from '@/lib/routes';
-import { classifyQuery, MAX_SEARCH_LENGTH } from '@/lib/search-text';
+import { classifyQuery, getQueryError } from '@/lib/search-text';
 import { TabNote } from './tab-note';
 
 const SEARCH_DELAY_MS = 350;
@@ -30,6 +31,7 @@ const NO_VOTES = {
 
 function VoteRow({ division, vote }) {
   const router = useRouter();
+  const titleNote = getTitleNote(division);
   return (
     <Touchable
       testID="vote-row"
@@ -37,6 +39,11 @@ function VoteRow({ division, vote }) {
       onPress={() => router.push(getDivisionPath(division))}
     >
       <Text variant="bodyStrong">{division.title}</Text>
+      {titleNote && (
+        <Text variant="caption" tone="secondary">
+          {titleNote}
+        </Text>
+      )}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="caption" tone="secondary" className="shrink">
           {joinDetails(formatShortDate(division.date), `ID ${division.id}`)}
@@ -67,7 +74,7 @@ export function useVotesTab(member, { isEnabled, onSearchFocus }) {
             value={searchText}
             onChangeText={setSearchText}
             onFocus={onSearchFocus}
-            errorMessage={queryKind === 'tooLong' && `Use ${MAX_SEARCH_LENGTH} characters or fewer.`}
+            errorMessage={getQueryError(searchText)}
             className="pb-2.5"
           />
         )}

@@ -6,10 +6,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Panel } from '@/components/ui/panel';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useAppInfo } from '@/hooks/use-app-info';
-import { useIsSyncing } from '@/hooks/use-is-syncing';
+import { useIsSyncing , useSync } from '@/hooks/use-sync';
 import { usePreference } from '@/hooks/use-preferences';
 import { useRelativeTime } from '@/hooks/use-relative-time';
-import { useSync } from '@/hooks/use-sync';
 import { useTheme } from '@/hooks/use-theme';
 import { formatShortDate } from '@/lib/date';
 

@@ -1,4 +1,0 @@
-/** Returns the attribution sentences of the bundled data. */
-export function getSnapshotCredits() {
-  return require('@/data/metadata.json').credits;
-}
