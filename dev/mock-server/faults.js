@@ -32,23 +32,28 @@ export const FAULT_HANDLERS = {
 export function createFaultTable() {
   let faults = [];
   return {
-    /** Applies `mode` to the next `count` requests whose URL contains `urlPart`, after `skipCount` of them. */
-    add({ mode, urlPart = '', count = Infinity, skipCount = 0 }) {
+    /** Applies `mode` to the next `count` requests that match `urlPart` and `routeName`, after `skipCount` of them. */
+    add({ mode, urlPart = '', routeName, count = Infinity, skipCount = 0 }) {
       if (!Object.hasOwn(FAULT_HANDLERS, mode)) {
         throw new Error(
           `Unknown fault mode=${mode}, expected one of ${Object.keys(FAULT_HANDLERS).join(', ')}`,
         );
       }
-      faults.unshift({ mode, urlPart, count, skipCount });
+      faults.unshift({ mode, urlPart, routeName, count, skipCount });
     },
 
     clear() {
       faults = [];
     },
 
-    /** Returns the handler for `url`, or null, and counts the request against its fault. */
-    takeHandler(url) {
-      const fault = faults.find(({ urlPart, count }) => count > 0 && url.includes(urlPart));
+    /** Returns the handler for a request, or null, and counts the request against its fault. */
+    takeHandler({ url, routeName }) {
+      const fault = faults.find(
+        (candidate) =>
+          candidate.count > 0 &&
+          url.includes(candidate.urlPart) &&
+          (candidate.routeName ?? routeName) === routeName,
+      );
       if (!fault) return null;
       if (fault.skipCount > 0) {
         fault.skipCount -= 1;

@@ -15,3 +15,8 @@ const ROUTE_DIRECTORY = path.join(__dirname, 'routes');
 export const ROUTE_MODULES = fs
   .readdirSync(ROUTE_DIRECTORY)
   .map((fileName) => require(path.join(ROUTE_DIRECTORY, fileName)));
+
+/** Every route, with its `service` and a unique `name` such as 'members /Members/{id}'. */
+export const ROUTES = ROUTE_MODULES.flatMap(({ service, routes }) =>
+  routes.map((route) => ({ ...route, service, name: `${service} ${route.path}` })),
+);

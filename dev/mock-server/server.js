@@ -4,7 +4,7 @@ import { buildMockBaseUrls } from '../constants';
 import { createControlRouter } from './control';
 import { createFaultTable } from './faults';
 import { HttpError } from './http-error';
-import { ROUTE_MODULES } from './route-modules';
+import { ROUTE_MODULES, ROUTES } from './route-modules';
 
 function allowBrowserRequests(request, response, next) {
   response.set({ 'Access-Control-Allow-Origin': '*', 'Access-Control-Allow-Headers': '*' });
@@ -18,8 +18,10 @@ function createRouteHandler(route, { state, faults }) {
     const unknownName = Object.keys(request.query).find((name) => !route.parameters.includes(name));
     if (unknownName) throw new HttpError(400, `Unknown query parameter name=${unknownName}`);
 
+    const { logEntry } = response.locals;
+    logEntry.routeName = route.name;
     const getBody = () => route.respond({ params: request.params, query: request.query, state });
-    const handleFault = faults.takeHandler(request.originalUrl);
+    const handleFault = faults.takeHandler(logEntry);
     if (handleFault) handleFault(response, getBody);
     else response.json(getBody());
   };
@@ -33,7 +35,7 @@ function sendHttpError(error, _request, response, next) {
 /**
  * Starts a stand-in for every service. Sample records are dated relative to `today`; port 0 picks a free port.
  * Resolves to `{ origin, baseUrls, state, faults, requests, close }`. `requests` logs each request as
- * `{ service, url, path, query, headers, byteCount }`.
+ * `{ service, routeName, url, path, query, headers, byteCount }`.
  */
 export async function startMockServer({ today, host = '127.0.0.1', port = 0 }) {
   const state = Object.assign({ today }, ...ROUTE_MODULES.map((module) => module.createState?.({ today })));
@@ -46,13 +48,14 @@ export async function startMockServer({ today, host = '127.0.0.1', port = 0 }) {
   app.use(({ originalUrl: url, path, query, headers }, response, next) => {
     const entry = { service: path.split('/')[1], url, path, query, headers, byteCount: 0 };
     context.requests.push(entry);
+    response.locals.logEntry = entry;
     response.on('finish', () => {
       entry.byteCount = Number(response.get('Content-Length') ?? 0);
     });
     next();
   });
   // Literal paths are registered first, so /Members/Search is not read as /Members/{id}.
-  ROUTE_MODULES.flatMap(({ service, routes }) => routes.map((route) => ({ ...route, service })))
+  [...ROUTES]
     .sort((first, second) => first.path.includes('{') - second.path.includes('{'))
     .forEach((route) => {
       app.get(

@@ -1,5 +1,5 @@
 import { OFFICIAL_BASE_URLS } from '@/constants/urls';
-import { ROUTE_MODULES } from '../../dev/mock-server/route-modules';
+import { ROUTES } from '../../dev/mock-server/route-modules';
 import { readOpenApi } from './reference';
 
 // The petitions service publishes no OpenAPI document.
@@ -25,9 +25,7 @@ function findOperation({ service, path }) {
   return paths[documentedPath]?.get;
 }
 
-const routes = ROUTE_MODULES.filter(({ service }) => DOCUMENT_NAMES[service]).flatMap(({ service, routes }) =>
-  routes.map((route) => ({ ...route, service })),
-);
+const routes = ROUTES.filter(({ service }) => DOCUMENT_NAMES[service]);
 
 test.each(routes)('$service $path accepts only documented query parameters', (route) => {
   const documentedNames = (findOperation(route).parameters ?? []).map(({ name }) => name);
