@@ -48,11 +48,13 @@ export function encodeDivisions({ asOf, divisions }) {
 
 /** Returns the division record for one row of `decodeTable(encodedHouse.divisions)`. */
 export function decodeDivision(encodedHouse, { votes, ...fields }) {
-  const voterGroups = groupVoters(
-    decodeTable(encodedHouse.voters)
-      .map((voter, index) => ({ ...voter, vote: VOTES_BY_CODE[votes[index]] }))
-      .filter(({ vote }) => vote),
-  );
+  const voters = decodeTable(encodedHouse.voters).map(({ memberId, name, partyName }, index) => ({
+    memberId,
+    name,
+    partyName,
+    vote: VOTES_BY_CODE[votes[index]],
+  }));
+  const voterGroups = groupVoters(voters.filter(({ vote }) => vote));
   const partyNames = new Set(voterGroups.map(({ partyName }) => partyName));
   return { ...fields, parties: encodedHouse.parties.filter(({ name }) => partyNames.has(name)), voterGroups };
 }

@@ -1,6 +1,7 @@
-import { PARTY_IDS, SPEAKER_PARTY_IDS, UNALIGNED_PARTY_IDS } from '@/constants/parties';
+import { SPEAKER_PARTY_IDS, UNALIGNED_PARTY_IDS } from '@/constants/parties';
 import { compareStrings, groupByKey, indexByKey } from './collections';
 import { getDisplayedVote, isTellerVote, isVoteForSide, ungroupVoters } from './division';
+import { getNonVotingReason } from './non-voting-reason';
 import { foldText } from './search-text';
 
 /** voter: { id, house, name, sortName, party, constituencyName, vote, proxyName }, with the party on the day. */
@@ -9,17 +10,11 @@ import { foldText } from './search-text';
 const FIRST_UNLISTED_PARTY_ID = 1_000_000;
 const DEPUTY_SPEAKERS = { id: FIRST_UNLISTED_PARTY_ID - 1, name: 'Deputy Speaker', color: '#7a8793' };
 
-const NON_VOTING_REASONS = {
-  [PARTY_IDS.speaker]: 'The Speaker votes only to break a tie.',
-  [DEPUTY_SPEAKERS.id]: 'Deputy Speakers vote only to break a tie.',
-  [PARTY_IDS.sinnFein]: 'Sinn Féin MPs do not take their seats.',
-};
-
 const INDEPENDENT_GROUP_NAME = /\bindependent\b/i;
 
-/** Returns why a voter or a roster member records no votes, or null for one who can vote. */
-export function getNonVotingReason({ party, isDeputySpeaker }) {
-  return NON_VOTING_REASONS[isDeputySpeaker ? DEPUTY_SPEAKERS.id : party.id] ?? null;
+/** Returns why the members of a `party` from listVoters record no votes, or null for a party that votes. */
+export function getPartyAbsenceReason(party) {
+  return getNonVotingReason({ party, isDeputySpeaker: party.id === DEPUTY_SPEAKERS.id });
 }
 
 function resolveParties(division, roster) {
@@ -97,7 +92,7 @@ export function computePartyBreakdown(voters) {
     .sort(
       (first, second) =>
         second.ayeCount + second.noCount - first.ayeCount - first.noCount ||
-        Boolean(getNonVotingReason(first)) - Boolean(getNonVotingReason(second)) ||
+        Boolean(getPartyAbsenceReason(first.party)) - Boolean(getPartyAbsenceReason(second.party)) ||
         second.memberCount - first.memberCount ||
         compareStrings(first.party.name, second.party.name),
     );

@@ -44,6 +44,13 @@ const GOLDEN_RATIO = 1.618_033_988_75;
 /** Returns a repeatable value from 0 to 1 that differs widely between consecutive integers. */
 const computeScatter = (integer) => (integer * GOLDEN_RATIO) % 1;
 
+function sortByScatter(items, getInteger) {
+  return items
+    .map((item) => ({ item, scatter: computeScatter(getInteger(item)) }))
+    .sort((first, second) => first.scatter - second.scatter)
+    .map(({ item }) => item);
+}
+
 /** Returns the grid with the largest dots in which dotCount dots fit one lobby. */
 function computeGrid(dotCount) {
   for (let columnCount = MIN_COLUMN_COUNT; ; columnCount += 1) {
@@ -74,29 +81,32 @@ function createDot(seat, { side, endX, endY, departure }) {
 function orderForStack(seats) {
   return [...groupByKey(seats, ({ party }) => party.id).values()]
     .sort((first, second) => second.length - first.length || first[0].party.id - second[0].party.id)
-    .flatMap((block) => block.sort((first, second) => computeScatter(first.id) - computeScatter(second.id)));
+    .flatMap((block) => sortByScatter(block, ({ id }) => id));
 }
 
 /** Returns the dots of one lobby in order of departure. Rows fill from the bottom, each in a scattered order. */
 function createStackDots(seats, { side, grid: { columnCount, spacing }, departureInterval }) {
-  return orderForStack(seats)
-    .map((seat, index) => ({
-      seat,
-      column: index % columnCount,
-      row: Math.floor(index / columnCount),
-    }))
-    .sort(
-      (first, second) =>
-        first.row - second.row || computeScatter(first.column) - computeScatter(second.column),
-    )
-    .map(({ seat, column, row }, departureIndex) =>
-      createDot(seat, {
-        side,
-        endX: LOBBY_LEFTS[side] + LOBBY_PADDING + (column + 0.5) * spacing,
-        endY: STACK_BOTTOM - (row + 0.5) * spacing,
-        departure: FIRST_VOTER_DEPARTURE + departureIndex * departureInterval,
-      }),
-    );
+  const stackSeats = orderForStack(seats);
+  const columns = sortByScatter(
+    Array.from({ length: columnCount }, (_, column) => column),
+    (column) => column,
+  );
+  const dots = [];
+  for (let row = 0; row * columnCount < stackSeats.length; row += 1) {
+    for (const column of columns) {
+      const seat = stackSeats[row * columnCount + column];
+      if (!seat) continue;
+      dots.push(
+        createDot(seat, {
+          side,
+          endX: LOBBY_LEFTS[side] + LOBBY_PADDING + (column + 0.5) * spacing,
+          endY: STACK_BOTTOM - (row + 0.5) * spacing,
+          departure: FIRST_VOTER_DEPARTURE + dots.length * departureInterval,
+        }),
+      );
+    }
+  }
+  return dots;
 }
 
 /** Commons tellers are not counted, so they leave first and stand at the top of their lobby. */

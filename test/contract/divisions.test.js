@@ -8,9 +8,10 @@ import { getMemberVote } from '@/lib/division';
 import { listVoters } from '@/lib/division-voters';
 import { computeReplayLayout } from '@/lib/replay-layout';
 import { encodeRecord } from '@/store/record-format';
-import { buildDivision, ROSTER } from '../support/division-fixtures';
+import { buildDivision, buildDivisionBody, ROSTER } from '../support/division-fixtures';
+import { splitVoters } from '../support/mock-divisions';
 import { listDotPositions, listTallies } from '../support/replay-frames';
-import { readFacts, readSample } from './reference';
+import { listFieldPaths, readFacts, readSample } from './reference';
 
 const commonsDivision = parseCommonsDivision(readSample('commonsvotes/division'));
 const lordsDivision = parseLordsDivision(readSample('lordsvotes/division'));
@@ -70,6 +71,14 @@ describe('recorded responses', () => {
         25_000,
       );
     },
+  );
+});
+
+test.each(['commons', 'lords'])('the mock sends only the recorded fields of a %s division', (house) => {
+  const body = buildDivisionBody({ house, ...splitVoters({ house, ayeCount: 50, noCount: 50 }) });
+
+  expect(listFieldPaths(readSample(`${house}votes/division`))).toEqual(
+    expect.arrayContaining(listFieldPaths(body)),
   );
 });
 

@@ -1,6 +1,11 @@
 import { parseCommonsDivision } from '@/api/commons-votes';
 import { PARTY_IDS } from '@/constants/parties';
-import { computePartyBreakdown, getNonVotingReason, listDissenters, listVoters } from '@/lib/division-voters';
+import {
+  computePartyBreakdown,
+  getPartyAbsenceReason,
+  listDissenters,
+  listVoters,
+} from '@/lib/division-voters';
 import { buildDivision, buildDivisionBody, ROSTER } from '../support/division-fixtures';
 import { DEPUTY_SPEAKER, HEXHAM_MP, SINN_FEIN_MP, SPEAKER } from '../support/known-records';
 import { listVoterIds } from '../support/mock-divisions';
@@ -54,17 +59,17 @@ describe('listVoters', () => {
   });
 });
 
-describe('getNonVotingReason', () => {
+describe('getPartyAbsenceReason', () => {
   test.each([
     [SPEAKER, /^The Speaker/],
     [DEPUTY_SPEAKER, /^Deputy Speakers/],
     [SINN_FEIN_MP, /^Sinn Féin/],
   ])('has a reason for $name', ({ id }, expectedReason) => {
-    expect(getNonVotingReason(findVoter(buildDivision({}), id))).toMatch(expectedReason);
+    expect(getPartyAbsenceReason(findVoter(buildDivision({}), id).party)).toMatch(expectedReason);
   });
 
   test('has none for another MP', () => {
-    expect(getNonVotingReason(findVoter(buildDivision({}), HEXHAM_MP.id))).toBeNull();
+    expect(getPartyAbsenceReason(findVoter(buildDivision({}), HEXHAM_MP.id).party)).toBeNull();
   });
 });
 

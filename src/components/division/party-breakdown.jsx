@@ -5,9 +5,10 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { HOUSES } from '@/constants/houses';
 import { useTheme } from '@/hooks/use-theme';
-import { computePartyBreakdown, getNonVotingReason } from '@/lib/division-voters';
+import { computePartyBreakdown, getPartyAbsenceReason } from '@/lib/division-voters';
 import { getDivisionVotersPath } from '@/lib/routes';
 
 function SideCount({ label, side, count, className }) {
@@ -28,7 +29,7 @@ function PartyRow({ house, counts: { party, ayeCount, noCount }, onPress }) {
   const { ayeLabel, noLabel } = HOUSES[house];
   const rowProps = { leading: <ColorDot color={getPartyColor(party)} />, title: party.name, onPress };
 
-  const reason = ayeCount + noCount === 0 ? getNonVotingReason({ party }) : null;
+  const reason = ayeCount + noCount === 0 ? getPartyAbsenceReason(party) : null;
   if (reason) return <ListRow {...rowProps} subtitle={reason} />;
 
   // "Content" and "Not Content" are too wide to sit beside a party's name.
@@ -42,14 +43,22 @@ function PartyRow({ house, counts: { party, ayeCount, noCount }, onPress }) {
       </ListRow>
     );
   }
-  const trailing = (
-    <View className="shrink flex-row flex-wrap items-center gap-x-1.5">
-      <SideCount label={ayeLabel} side="aye" count={ayeCount} className="min-w-[52px] text-right" />
-      <SideCount label={noLabel} side="no" count={noCount} className="min-w-12 text-right" />
+  // Unlike ListRow's trailing element, the figures wrap before the name does, and stay in their columns.
+  return (
+    <Touchable className="flex-row items-center gap-3 px-3.5 py-3" onPress={onPress}>
+      {rowProps.leading}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <Text variant="bodyStrong" className="shrink grow">
+          {party.name}
+        </Text>
+        <View className="flex-row gap-x-2.5">
+          <SideCount label={ayeLabel} side="aye" count={ayeCount} />
+          <SideCount label={noLabel} side="no" count={noCount} className="min-w-12 text-right" />
+        </View>
+      </View>
       <Icon name="chevron-right" size={18} tone="secondary" />
-    </View>
+    </Touchable>
   );
-  return <ListRow {...rowProps} trailing={trailing} />;
 }
 
 /** One row for each party, which opens its members. */

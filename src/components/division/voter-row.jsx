@@ -1,12 +1,12 @@
 import { MemberRow } from '@/components/member/member-row';
 import { Text } from '@/components/ui/text';
-import { getNonVotingReason, hasNoVote } from '@/lib/division-voters';
+import { getPartyAbsenceReason, hasNoVote } from '@/lib/division-voters';
 import { joinDetails } from '@/lib/format';
 import { VoteBadge } from './vote-badge';
 
 function getVoteNote(voter) {
   if (voter.proxyName) return `Voted by proxy, cast by ${voter.proxyName}`;
-  return hasNoVote(voter) ? getNonVotingReason(voter) : null;
+  return hasNoVote(voter) ? getPartyAbsenceReason(voter.party) : null;
 }
 
 /** One voter from listVoters, with their party on the day and their vote. */
