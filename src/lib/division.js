@@ -15,7 +15,7 @@ import { joinDetails } from './format';
 // The quorum of 40 includes four tellers and the Chair, who are not in the Commons' figures.
 const COMMONS_MIN_VOTE_COUNT = 35;
 const LORDS_MIN_VOTE_COUNT = 30;
-export const CLOSURE_MIN_AYE_COUNT = 100;
+const CLOSURE_MIN_AYE_COUNT = 100;
 
 const CLOSURE_TITLE = /(^|[:(–-] ?)(closure( motion)?|motion for closure)\)?($|:)|question be now put/i;
 const BARE_BILL_TITLE = /\bBill( \[HL\])?$/;

@@ -335,6 +335,7 @@ describe('faults', () => {
 
   test.each([
     'serverError',
+    'badRequest',
     'rateLimit',
     'timeout',
     'droppedConnection',
@@ -345,6 +346,12 @@ describe('faults', () => {
     await openWithFault(mode);
 
     expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+  });
+
+  test('a removed division is not found', async () => {
+    await openWithFault('gone');
+
+    expect(await screen.findByText('Division not found')).toBeOnTheScreen();
   });
 
   test('Try again loads the division', async () => {

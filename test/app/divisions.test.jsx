@@ -124,18 +124,24 @@ test('shows saved pages offline after a restart', async () => {
   expect(await screen.findByText(TITLE)).toBeOnTheScreen();
 });
 
-test.each(['serverError', 'rateLimit', 'droppedConnection', 'html', 'missingFields', 'emptyList'])(
-  'keeps its rows under a banner after %s',
-  async (mode) => {
-    const { server } = await openList();
-    server.faults.add({ mode });
+test.each([
+  'serverError',
+  'badRequest',
+  'notFound',
+  'rateLimit',
+  'droppedConnection',
+  'html',
+  'missingFields',
+  'emptyList',
+])('keeps its rows under a banner after %s', async (mode) => {
+  const { server } = await openList();
+  server.faults.add({ mode });
 
-    await pullToRefresh();
+  await pullToRefresh();
 
-    expect(await screen.findByText(/Couldn’t update/)).toBeOnTheScreen();
-    expect(screen.getByText(TITLE)).toBeOnTheScreen();
-  },
-);
+  expect(await screen.findByText(/Couldn’t update/)).toBeOnTheScreen();
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});
 
 test('finds an older division by a word of its title', async () => {
   const { server } = await openList();

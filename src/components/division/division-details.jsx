@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { DivisionReplay } from '@/components/replay/division-replay';
 import { Button } from '@/components/ui/button';
@@ -75,7 +76,9 @@ function TellerSection({ house, voters }) {
 export function DivisionDetails({ division, asOf }) {
   const router = useRouter();
   const openLink = useOpenLink();
-  const voters = listVoters(division, useRoster());
+  const roster = useRoster();
+  // A new array would rebuild the replay, and React Compiler does not cache this call.
+  const voters = useMemo(() => listVoters(division, roster), [division, roster]);
   const { house, title, motionText, isProvisional } = division;
   const countNote = getCountNote(division, voters);
 

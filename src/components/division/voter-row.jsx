@@ -10,12 +10,12 @@ function getVoteNote(voter) {
 }
 
 /** One voter from listVoters, with their party on the day and their vote. */
-export function VoterRow({ voter, subtitle = joinDetails(voter.party.name, voter.constituencyName) }) {
+export function VoterRow({ voter, subtitle }) {
   const note = getVoteNote(voter);
   return (
     <MemberRow
       member={voter}
-      subtitle={subtitle}
+      subtitle={subtitle ?? joinDetails(voter.party.name, voter.constituencyName)}
       trailing={<VoteBadge vote={voter.vote} house={voter.house} />}
     >
       {note && (
