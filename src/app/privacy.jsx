@@ -25,7 +25,7 @@ const SECTIONS = [
       {
         icon: 'search',
         title: 'What you search for and open',
-        text: 'Words and filters that you use to search votes, bills, petitions or debates, and the records that you open. Searches of the seating charts and the map stay on your phone.',
+        text: 'Words that you use to search votes or debates, the filters that you choose, and the records that you open. Searches of the seating charts, the map and bill titles stay on your phone.',
       },
       {
         icon: 'refresh-cw',

@@ -44,7 +44,7 @@ export const scenarios = [
   {
     name: 'petitions-empty',
     path: '/petitions',
-    setUpServer: addFault('emptyList'),
+    setUpServer: ({ state }) => Object.assign(state, { petitions: [] }),
     expectedText: 'No open petitions',
   },
   { name: 'petitions-loading', path: '/petitions', setUpServer: addFault('timeout'), isLoading: true },

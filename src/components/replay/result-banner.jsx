@@ -8,7 +8,7 @@ import { classifyDivision } from '@/lib/division-question';
 
 const HERO_CLASSES = { commons: 'bg-commons', lords: 'bg-lords' };
 const HEADLINE_CLASSES =
-  'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-2';
+  'min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-1.5';
 
 /** The result, with what an Aye meant. Until `hasEnded` it offers to skip, in the space that the result will take. */
 export function ResultBanner({ division, hasEnded, onSkip }) {
@@ -44,7 +44,7 @@ export function ResultBanner({ division, hasEnded, onSkip }) {
           key={sentence}
           variant="caption"
           tone={hasEnded ? 'onHeroSecondary' : 'secondary'}
-          className="-mt-1 pb-2.5"
+          className="pb-2.5"
         >
           {sentence}
         </Text>
