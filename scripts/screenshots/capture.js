@@ -1,6 +1,7 @@
 import { PREFERENCES_STORAGE_KEY } from '@/store/preferences-store';
 import { startMockServer } from '../../dev/mock-server/server';
 import { TEST_NOW_MS, TEST_TODAY } from '../../test/support/test-time';
+import { verifyTargetSizes } from './target-sizes';
 import { buildFontScaleStylesheet } from './variants';
 
 const ACTION_TIMEOUT_MS = 45_000;
@@ -12,7 +13,7 @@ function configurePage({ devSettings, storageKey, preferences }) {
 }
 
 /**
- * Opens one scenario in one variant, and saves it to outputPath. Rejects on a page error.
+ * Opens one scenario in one variant, and saves it to outputPath. Rejects on a page error or a small target.
  *
  * A scenario is `{ name, path, preferences?, isOffline?, setUpServer?(server), interact?({ page, server }),
  * expectedText, settleMs? }`. The capture waits until expectedText is visible, so it proves that the state was
@@ -58,6 +59,7 @@ export async function captureScenario({ browser, appOrigin, scenario, variant, o
         : page.getByText(scenario.expectedText);
       await expected.filter({ visible: true }).first().waitFor();
       await page.waitForTimeout(scenario.settleMs ?? SETTLE_DURATION_MS);
+      await verifyTargetSizes(page);
     } catch (error) {
       pageErrors.push(error);
     }

@@ -70,4 +70,3 @@ export const TEXT_SIZES = {
 };
 
 export const SCREEN_MARGIN = 16;
-export const PANEL_RADIUS = 16;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { classifyQuery, getQueryError } from '@/lib/search-text';
 
 /**
@@ -9,11 +9,9 @@ import { classifyQuery, getQueryError } from '@/lib/search-text';
 export function useSearchList(items, searchItems) {
   const [query, setQueryText] = useState('');
   const listRef = useRef(null);
-  // The field shows each keystroke first; the chart and the list follow in an interruptible render.
-  const deferredQuery = useDeferredValue(query);
   const result = useMemo(
-    () => (classifyQuery(deferredQuery) === 'valid' ? searchItems(items, deferredQuery) : null),
-    [items, searchItems, deferredQuery],
+    () => (classifyQuery(query) === 'valid' ? searchItems(items, query) : null),
+    [items, searchItems, query],
   );
 
   const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });

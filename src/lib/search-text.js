@@ -1,4 +1,4 @@
-export const MAX_SEARCH_LENGTH = 100;
+const MAX_SEARCH_LENGTH = 100;
 
 const APOSTROPHES = /['‘’ʼ`´]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;

@@ -60,6 +60,15 @@ describe('search', () => {
     expect(getRingPosition()).toEqual(ringPosition);
   });
 
+  test('ignores a late layout event from a row that the search removed', async () => {
+    await renderChart();
+    const { onLayout } = screen.getAllByTestId('list-cell').at(-1).props;
+
+    await typeSearch('hexham');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 64 } } })).not.toThrow();
+  });
+
   test('has a state for no results', async () => {
     await renderChart();
 

@@ -1,5 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getContributionKey, getContributionPath } from '@/lib/contribution';
 import { getMemberPath } from '@/lib/routes';
+import { MAX_RECORD_BYTES } from '@/store/record-cache';
+import { addSpeech } from '../../dev/mock-server/sample-speeches';
 import { BATH_MP, HEXHAM } from '../support/known-records';
 import { flushUpdates, renderApp } from '../support/render-app';
 import { startTestServer } from '../support/test-server';
@@ -47,4 +50,25 @@ test.each([
   expect(await screen.findByText(/\d+ characters or fewer/)).toBeOnTheScreen();
   await flushUpdates(500);
   expect(server.requests.filter(({ url }) => url.includes('zzz'))).toEqual([]);
+});
+
+test('a speech that is too large to store is shown and not stored', async () => {
+  const server = await startTestServer();
+  const html = `<p>Sample opening.</p><p>${'word '.repeat(MAX_RECORD_BYTES / 5)}</p>`;
+  const speech = addSpeech(server.state, { memberId: BATH_MP.id, html });
+
+  const { runtime } = await renderApp({ path: getContributionPath(speech), server });
+
+  expect(await screen.findByText('Sample opening.')).toBeOnTheScreen();
+  expect(await runtime.recordCache.read(getContributionKey(speech))).toBeNull();
+});
+
+test('a render error shows the error boundary instead of a blank screen', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { runtime } = await renderApp({ path: '/commons', isOnline: false });
+
+  act(() => runtime.rosterStore.setState(({ roster }) => ({ roster: { ...roster, asOf: 'invalid' } })));
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });

@@ -42,6 +42,7 @@ export function ChamberScreen({ house }) {
   return (
     <Screen
       isTab
+      markTone={house === 'lords' ? 'lords' : 'brand'}
       title={HOUSES[house].name}
       headerRight={
         <Text variant="footnote" tone="secondary">

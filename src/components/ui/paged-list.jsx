@@ -11,7 +11,7 @@ import { Text } from './text';
 
 const NO_ITEMS = [];
 
-export function NextPageFooter({ query }) {
+function NextPageFooter({ query }) {
   const { colors } = useTheme();
   const status = query.nextPageStatus;
   if (status === 'complete') return null;

@@ -13,7 +13,7 @@ function BackButton() {
 }
 
 /** The frame of every screen: safe area, header and keyboard avoidance. A tab shows the mark instead of Back. */
-export function Screen({ title, isTab = false, headerRight, children }) {
+export function Screen({ title, isTab = false, markTone, headerRight, children }) {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background">
@@ -21,7 +21,7 @@ export function Screen({ title, isTab = false, headerRight, children }) {
       <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
         <View style={{ paddingTop: insets.top }}>
           <View className="min-h-14 flex-row items-center gap-2.5 px-4 py-1.5">
-            {isTab ? <AppMark /> : <BackButton />}
+            {isTab ? <AppMark tone={markTone} /> : <BackButton />}
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
               <Text role={title ? 'heading' : undefined} variant="title" className="shrink">
                 {title}

@@ -8,7 +8,7 @@ import { Touchable } from './touchable';
 const TABS = {
   index: { label: 'This Week', icon: 'calendar' },
   commons: { label: 'Commons', icon: 'users' },
-  lords: { label: 'Lords', icon: 'award' },
+  lords: { label: 'Lords', icon: 'award', activeTone: 'lordsLink' },
   explore: { label: 'Explore', icon: 'compass' },
   settings: { label: 'Settings', icon: 'settings' },
 };
@@ -33,8 +33,8 @@ export function TabBar({ state, navigation, insets }) {
       style={{ paddingBottom: insets.bottom }}
     >
       {routes.map((route) => {
-        const { label, icon } = TABS[route.name];
-        const tone = route === activeRoute ? 'link' : 'secondary';
+        const { label, icon, activeTone = 'link' } = TABS[route.name];
+        const tone = route === activeRoute ? activeTone : 'secondary';
         return (
           <Touchable
             key={route.key}
