@@ -1,17 +1,17 @@
 import { isRunningInExpoGo } from 'expo';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { createClock } from '@/services/clock';
 import { createDeviceServices } from '@/services/device/device-services';
 import { buildMockBaseUrls, MOCK_SERVER_PORT } from './constants';
 import { createBrowserServices } from './stand-ins/browser-services';
 import { createIntervalTask } from './stand-ins/interval-task';
+import { createPrefixedStorage } from './stand-ins/prefixed-storage';
 
 /** The mock server runs on the computer that serves the bundle. */
 function getDefaultMockOrigin() {
-  const hostname =
-    Platform.OS === 'web' ? globalThis.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
-  return `http://${hostname}:${MOCK_SERVER_PORT}`;
+  const bundleUrl =
+    Platform.OS === 'web' ? globalThis.location.href : NativeModules.SourceCode.getConstants().scriptURL;
+  return `http://${new URL(bundleUrl).hostname}:${MOCK_SERVER_PORT}`;
 }
 
 /** The screenshot script sets `globalThis.devSettings` to `{ mockOrigin, nowMs }` before the bundle runs. */
@@ -25,5 +25,6 @@ export function createDevServices() {
     ...(Platform.OS === 'web' && createBrowserServices()),
     baseUrls: buildMockBaseUrls(mockOrigin),
     clock: createClock(() => nowMs ?? Date.now()),
+    storage: createPrefixedStorage(deviceServices.storage),
   };
 }

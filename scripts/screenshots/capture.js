@@ -1,5 +1,6 @@
 import { PREFERENCES_STORAGE_KEY } from '@/store/preferences-store';
 import { startMockServer } from '../../dev/mock-server/server';
+import { DEV_STORAGE_PREFIX } from '../../dev/stand-ins/prefixed-storage';
 import { TEST_NOW_MS, TEST_TODAY } from '../../test/support/test-time';
 import { verifyTargetSizes } from './target-sizes';
 import { buildFontScaleStylesheet } from './variants';
@@ -46,7 +47,7 @@ export async function captureScenario({ browser, appOrigin, scenario, variant, o
     await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.addInitScript(configurePage, {
       devSettings: { mockOrigin: server.origin, nowMs: TEST_NOW_MS, isOffline: scenario.isOffline },
-      storageKey: PREFERENCES_STORAGE_KEY,
+      storageKey: DEV_STORAGE_PREFIX + PREFERENCES_STORAGE_KEY,
       preferences: { version: 1, lastSyncAtMs: TEST_NOW_MS, ...scenario.preferences },
     });
     await page.goto(appOrigin + scenario.path);

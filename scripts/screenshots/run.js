@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import express from 'express';
@@ -15,7 +16,7 @@ const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 const BUILD_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
-const MAX_CONCURRENT_PAGES = 2;
+const MAX_CONCURRENT_PAGES = os.availableParallelism();
 
 function loadScenarios(namePrefixes) {
   return fs
