@@ -48,7 +48,7 @@ function PartyRow({ house, counts: { party, ayeCount, noCount }, onPress }) {
     <Touchable className="flex-row items-center gap-3 px-3.5 py-3" onPress={onPress}>
       {rowProps.leading}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <Text variant="bodyStrong" className="shrink grow">
+        <Text variant="bodyStrong" className="max-w-full grow">
           {party.name}
         </Text>
         <View className="flex-row gap-x-2.5">

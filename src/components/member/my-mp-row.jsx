@@ -10,7 +10,7 @@ export function MyMpRow({ constituency: { member, name }, action }) {
   const router = useRouter();
   return (
     <View className="flex-row flex-wrap items-center justify-end">
-      <View className="shrink grow basis-52">
+      <View className="max-w-full grow basis-52">
         <ListRow
           leading={member ? <Avatar member={member} /> : <IconTile name="user-x" tone="secondary" />}
           title={member?.name ?? 'Vacant'}

@@ -37,7 +37,7 @@ export function ProfileHeader({ member, email, electionResult, savedDate }) {
     <PartyPanel party={member.party}>
       <View className="flex-row flex-wrap items-center gap-3">
         <Avatar member={member} size={76} photoUrl={photoUrl} />
-        <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
+        <View className="max-w-full grow gap-0.5" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
           <Text role="heading" variant="title">
             {member.name}
           </Text>

@@ -11,7 +11,7 @@ function CandidateBar({ candidate: { name, party, voteCount }, result }) {
   return (
     <View accessible className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink grow basis-32">
+        <View className="max-w-full grow basis-32">
           <Text variant="bodyStrong">{name}</Text>
           {party && (
             <Text variant="caption" tone="secondary">

@@ -22,9 +22,10 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {/* The trailing element wraps below the text when large type leaves the text less than its basis. */}
+      {/* The trailing element wraps below the text when large type leaves the text less than its basis. The text
+          must not have `shrink`: Yoga sets the basis of a sole child with both `grow` and `shrink` to 0. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="shrink grow basis-28 gap-0.5">
+        <View className="max-w-full grow basis-28 gap-0.5">
           <Text variant="bodyStrong">{title}</Text>
           {subtitle ? (
             <Text variant="caption" tone="secondary">
