@@ -58,7 +58,8 @@ export function DebateSearchForm({ onSearch }) {
 
   return (
     <View className="gap-1 pb-1.5">
-      <View className="flex-row flex-wrap items-start gap-2.5 pb-0.5">
+      {/* With `items-start`, Yoga would grow the field to the height of both lines when the button wraps. */}
+      <View className="flex-row flex-wrap gap-2.5 pb-0.5">
         <Controller
           control={control}
           name="query"
@@ -73,7 +74,7 @@ export function DebateSearchForm({ onSearch }) {
             />
           )}
         />
-        <Button label="Search" className="grow" onPress={submitSearch} />
+        <Button label="Search" className="grow self-start" onPress={submitSearch} />
       </View>
       <Controller
         control={control}
