@@ -35,7 +35,7 @@ export function useAlertSwitch({ onDenied } = {}) {
       await turnOn().catch(() => showToast('Couldn’t turn alerts on. Please try again.'));
       setIsRequesting(false);
     } else {
-      router.push('/find-my-mp');
+      router.navigate('/find-my-mp');
     }
   }
 

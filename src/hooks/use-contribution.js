@@ -22,6 +22,6 @@ export function useOpenContribution() {
     const key = getContributionKey(contribution);
     queryClient.setQueryData(getRecordQueryKey(key), { value: contribution, savedAtMs: clock.getNowMs() });
     recordCache.write(key, contribution);
-    router.push(getContributionPath(contribution));
+    router.navigate(getContributionPath(contribution));
   };
 }

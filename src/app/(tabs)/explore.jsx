@@ -39,7 +39,7 @@ export default function ExploreScreen() {
               leading={<IconTile name={icon} />}
               title={title}
               subtitle={subtitle}
-              onPress={() => router.push(path)}
+              onPress={() => router.navigate(path)}
             />
           ))}
         </RowGroup>
@@ -47,7 +47,12 @@ export default function ExploreScreen() {
           <Text variant="caption" tone="secondary" className="px-1">
             Independent of, and not endorsed by, the UK Parliament.
           </Text>
-          <Button variant="link" label="Sources" className="-mt-2" onPress={() => router.push('/about')} />
+          <Button
+            variant="link"
+            label="Sources"
+            className="-mt-2"
+            onPress={() => router.navigate('/about')}
+          />
         </View>
       </ScrollBody>
     </Screen>

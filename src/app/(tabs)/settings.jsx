@@ -23,13 +23,13 @@ export default function SettingsScreen() {
             leading={<IconTile name="shield" />}
             title="Privacy"
             subtitle="No account, no ads, no tracking"
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
           <ListRow
             leading={<IconTile name="info" />}
             title="Independent of Parliament"
             subtitle="Sources and licences"
-            onPress={() => router.push('/about')}
+            onPress={() => router.navigate('/about')}
           />
         </RowGroup>
       </ScrollBody>

@@ -14,7 +14,7 @@ export function BillRow({ bill, asOf }) {
     <Touchable
       testID="bill-row"
       className="gap-2 px-3.5 py-3.5"
-      onPress={() => router.push(getBillPath(bill.id))}
+      onPress={() => router.navigate(getBillPath(bill.id))}
     >
       <Text variant="bodyStrong">{bill.title}</Text>
       <BillProgress bill={bill} />

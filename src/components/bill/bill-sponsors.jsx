@@ -17,7 +17,7 @@ function SponsorRow({ sponsor: { memberId, name, organizationName } }) {
       leading={<IconTile name="user" />}
       title={name}
       subtitle={organizationName}
-      onPress={() => router.push(getMemberPath(memberId))}
+      onPress={() => router.navigate(getMemberPath(memberId))}
     />
   );
 }

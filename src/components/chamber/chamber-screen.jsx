@@ -34,7 +34,6 @@ export function ChamberScreen({ house }) {
   const [vacantConstituencyId, setVacantConstituencyId] = useState(null);
 
   function selectSeat({ member, constituencyId }) {
-    // navigate, unlike push, ignores the second tap of a double tap.
     if (member) router.navigate(getMemberPath(member.id));
     else setVacantConstituencyId(constituencyId);
   }

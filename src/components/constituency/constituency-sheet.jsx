@@ -29,7 +29,7 @@ export function ConstituencySheet({ constituencyId, onClose }) {
 
   function openProfile({ id }) {
     onClose();
-    router.push(getMemberPath(id));
+    router.navigate(getMemberPath(id));
   }
 
   return (

@@ -12,7 +12,7 @@ export function DigestItemRow({ item }) {
       leading={<IconTile name={ICONS_BY_KIND[item.kind]} />}
       title={item.headline}
       subtitle={item.body}
-      onPress={() => router.push(getDigestItemPath(item))}
+      onPress={() => router.navigate(getDigestItemPath(item))}
     />
   );
 }

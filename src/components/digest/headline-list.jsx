@@ -13,7 +13,7 @@ function HeadlineRow({ item, division, isLead }) {
   return (
     <Touchable
       className={`flex-row items-center gap-3 px-3.5 ${isLead ? 'py-3.5' : 'py-3'}`}
-      onPress={() => router.push(getDigestItemPath(item))}
+      onPress={() => router.navigate(getDigestItemPath(item))}
     >
       <View className="flex-1 gap-0.5">
         <Text variant={isLead ? 'title' : 'heading'}>{item.headline}</Text>

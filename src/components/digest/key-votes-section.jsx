@@ -19,7 +19,7 @@ export function KeyVotesSection({ digest, isCurrentWeek }) {
           variant="link"
           label="See all"
           aria-label="See all votes"
-          onPress={() => router.push('/divisions')}
+          onPress={() => router.navigate('/divisions')}
         />
       </SectionHeading>
       <View className="gap-2.5">

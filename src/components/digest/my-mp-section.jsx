@@ -28,7 +28,7 @@ function VoteRow({ division, vote }) {
       title={division.title}
       subtitle={formatDivisionDetails(division)}
       trailing={<VoteBadge vote={vote} house="commons" />}
-      onPress={() => router.push(getDivisionPath(division))}
+      onPress={() => router.navigate(getDivisionPath(division))}
     />
   );
 }

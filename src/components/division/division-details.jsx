@@ -44,7 +44,7 @@ function DissenterSection({ division, voters }) {
         {dissenters.length > MAX_LISTED_DISSENTER_COUNT && (
           <ListRow
             title={`See all ${dissenters.length}`}
-            onPress={() => router.push(getDivisionVotersPath(division, 'dissenters'))}
+            onPress={() => router.navigate(getDivisionVotersPath(division, 'dissenters'))}
           />
         )}
       </RowGroup>
@@ -117,7 +117,7 @@ export function DivisionDetails({ division, asOf }) {
         variant="outline"
         icon="search"
         label={house === 'lords' ? 'Find a peer’s vote' : 'Find an MP’s vote'}
-        onPress={() => router.push(getDivisionVotersPath(division, 'all'))}
+        onPress={() => router.navigate(getDivisionVotersPath(division, 'all'))}
       />
       <DissenterSection division={division} voters={voters} />
       {voters.some(({ vote }) => isTellerVote(vote)) && <TellerSection house={house} voters={voters} />}

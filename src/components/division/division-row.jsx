@@ -27,7 +27,7 @@ export function DivisionRow({ division }) {
   const titleNote = getTitleNote(summary);
 
   return (
-    <Touchable className="gap-2 px-3.5 py-3" onPress={() => router.push(getDivisionPath(division))}>
+    <Touchable className="gap-2 px-3.5 py-3" onPress={() => router.navigate(getDivisionPath(division))}>
       <View className="gap-0.5">
         <Text variant="footnote" tone="secondary">
           {joinDetails(formatDivisionDetails(summary), isProvisional && 'Provisional count')}

@@ -71,7 +71,7 @@ export function PartyBreakdown({ division, voters }) {
           key={counts.party.id}
           house={division.house}
           counts={counts}
-          onPress={() => router.push(getDivisionVotersPath(division, counts.party.id))}
+          onPress={() => router.navigate(getDivisionVotersPath(division, counts.party.id))}
         />
       ))}
     </RowGroup>

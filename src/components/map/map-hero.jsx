@@ -34,7 +34,7 @@ export function MapHero() {
             Constituency{'\n'}map
           </Text>
         </View>
-        <Button variant="accent" label="Open the map" onPress={() => router.push('/map')} />
+        <Button variant="accent" label="Open the map" onPress={() => router.navigate('/map')} />
       </View>
       <Svg
         aria-hidden

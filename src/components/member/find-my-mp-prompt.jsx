@@ -13,7 +13,7 @@ export function FindMyMpPrompt({ subtitle }) {
       leading={<IconTile name="map-pin" />}
       title={TITLE}
       subtitle={subtitle}
-      onPress={() => router.push('/find-my-mp')}
+      onPress={() => router.navigate('/find-my-mp')}
     />
   );
 }

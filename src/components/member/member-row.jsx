@@ -12,7 +12,7 @@ export function MemberRow({ member, subtitle = getMemberSubtitle(member), ...pro
       leading={<Avatar member={member} />}
       title={member.name}
       subtitle={subtitle}
-      onPress={() => router.push(getMemberPath(member.id))}
+      onPress={() => router.navigate(getMemberPath(member.id))}
       {...props}
     />
   );

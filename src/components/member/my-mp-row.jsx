@@ -16,7 +16,7 @@ export function MyMpRow({ constituency: { member, name }, action }) {
           title={member?.name ?? 'Vacant'}
           subtitle={`${member ? 'Your MP' : 'Your seat'} · ${name}`}
           hasChevron={false}
-          onPress={member ? () => router.push(getMemberPath(member.id)) : undefined}
+          onPress={member ? () => router.navigate(getMemberPath(member.id)) : undefined}
         />
       </View>
       <View className="py-1.5 pr-3">{action}</View>

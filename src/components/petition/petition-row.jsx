@@ -35,7 +35,7 @@ export function PetitionRow({ petition, today }) {
     <Touchable
       testID="petition-row"
       className="gap-2 px-3.5 py-3.5"
-      onPress={() => router.push(getPetitionPath(petition.id))}
+      onPress={() => router.navigate(getPetitionPath(petition.id))}
     >
       <Text variant="bodyStrong">{petition.title}</Text>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">

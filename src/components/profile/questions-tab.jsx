@@ -19,7 +19,7 @@ function QuestionRow({ question }) {
     <ListRow
       title={question.heading}
       subtitle={question.department}
-      onPress={() => router.push(getQuestionPath(question.id))}
+      onPress={() => router.navigate(getQuestionPath(question.id))}
     >
       <Text variant="caption" tone="secondary">{`Asked ${formatShortDate(question.askedOn)}`}</Text>
       <QuestionStatus question={question} />

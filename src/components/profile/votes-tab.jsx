@@ -36,7 +36,7 @@ function VoteRow({ division, vote }) {
     <Touchable
       testID="vote-row"
       className="gap-1 px-3.5 py-3"
-      onPress={() => router.push(getDivisionPath(division))}
+      onPress={() => router.navigate(getDivisionPath(division))}
     >
       <Text variant="bodyStrong">{division.title}</Text>
       {titleNote && (

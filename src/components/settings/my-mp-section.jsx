@@ -28,7 +28,7 @@ function ConstituencyRow({ constituency: { name, member } }) {
           variant="pill"
           label="Change"
           aria-label="Change my MP"
-          onPress={() => router.push('/find-my-mp')}
+          onPress={() => router.navigate('/find-my-mp')}
         />
       }
     />
