@@ -52,7 +52,7 @@ export function ConstituencySheet({ constituencyId, onClose }) {
       {isMine ? (
         <View className="min-h-11 flex-row items-center justify-center gap-2 rounded-control bg-background px-4 py-3">
           <Icon name="check-circle" size={17} tone="link" />
-          <Text aria-live="polite" variant="bodyStrong" tone="link" className="shrink">
+          <Text accessibilityLiveRegion="polite" variant="bodyStrong" tone="link" className="shrink">
             Your constituency
           </Text>
         </View>

@@ -73,7 +73,7 @@ export function SearchField({
 
 export function FieldError({ message }) {
   return (
-    <Text role="alert" aria-live="polite" variant="caption" tone="danger" className="px-1">
+    <Text role="alert" accessibilityLiveRegion="polite" variant="caption" tone="danger" className="px-1">
       {message}
     </Text>
   );

@@ -11,7 +11,7 @@ export function StateView({ icon, title, message, action }) {
       <View className="mb-2 h-14 w-14 items-center justify-center rounded-full bg-background">
         <Icon name={icon} size={24} tone="link" />
       </View>
-      <Text role="heading" aria-live="polite" variant="heading" className="text-center">
+      <Text role="heading" accessibilityLiveRegion="polite" variant="heading" className="text-center">
         {title}
       </Text>
       <Text variant="caption" tone="secondary" className="text-center">
