@@ -99,8 +99,10 @@ export function getMemberVote(division, memberId) {
 export function getDisplayedVote(division, member) {
   const vote = getMemberVote(division, member.id);
   if (vote !== 'absent') return vote;
-  const hasLeft = Boolean(member.endDate) && member.endDate < division.date;
-  if (member.house !== division.house || division.date < member.startDate || hasLeft) return null;
+  // A membership starts on polling day, before the result is declared, and can end before that day's divisions.
+  const isInMembership =
+    member.startDate < division.date && !(member.endDate && member.endDate <= division.date);
+  if (member.house !== division.house || !isInMembership) return null;
   return division.isProvisional ? 'unknown' : 'absent';
 }
 

@@ -101,6 +101,12 @@ describe('votes', () => {
     expect(getDisplayedVote(buildDivision({ date: '2020-01-06' }), member)).toBeNull();
   });
 
+  test.each(['startDate', 'endDate'])('a member has no missed vote on their %s', (fieldName) => {
+    const division = buildDivision({});
+
+    expect(getDisplayedVote(division, { ...member, [fieldName]: division.date })).toBeNull();
+  });
+
   test('a member has no vote to show after their endDate', () => {
     expect(getDisplayedVote(buildDivision({}), { ...member, endDate: '2026-01-01' })).toBeNull();
   });
