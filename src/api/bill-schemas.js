@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { CountSchema, IdSchema, OptionalDateSchema, OptionalTextSchema, TextSchema } from './schema';
+import { CountSchema, createLabelSchema, IdSchema, OptionalDateSchema, OptionalTextSchema } from './schema';
 
 /** Schemas of the Bills API. The output of each is our record. */
 
@@ -15,7 +15,7 @@ const HouseSchema = v.pipe(
 );
 
 const StageNameSchema = v.pipe(
-  TextSchema,
+  createLabelSchema('Unnamed stage'),
   v.transform((name) => name.replace(/^(1st|2nd|3rd)/, (ordinal) => ORDINAL_WORDS[ordinal])),
 );
 
@@ -41,7 +41,7 @@ export const StageSchema = v.pipe(
 
 const BILL_ENTRIES = {
   billId: IdSchema,
-  shortTitle: TextSchema,
+  shortTitle: createLabelSchema('Untitled bill'),
   originatingHouse: HouseSchema,
   currentHouse: HouseSchema,
   isAct: v.boolean(),
@@ -69,7 +69,7 @@ function convertBill(bill) {
 export const BillSummarySchema = v.pipe(v.object(BILL_ENTRIES), v.transform(convertBill));
 
 const SponsorSchema = v.object({
-  member: v.nullish(v.object({ memberId: IdSchema, name: TextSchema })),
+  member: v.nullish(v.object({ memberId: IdSchema, name: createLabelSchema('Name not listed') })),
   organisation: v.nullish(v.object({ name: OptionalTextSchema })),
   sortOrder: v.number(),
 });

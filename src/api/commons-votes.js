@@ -1,15 +1,13 @@
 import * as v from 'valibot';
 import { computeDivisionResult } from '@/lib/division';
-import { buildDivisionRecord } from './division-record';
+import { buildTitleSearchTerm } from '@/lib/search-text';
 import {
-  ColorSchema,
-  CountSchema,
-  DateSchema,
-  IdSchema,
-  OptionalTextSchema,
-  parseBody,
-  TextSchema,
-} from './schema';
+  buildDivisionRecord,
+  DivisionTitleSchema,
+  PartyNameSchema,
+  VoterNameSchema,
+} from './division-record';
+import { ColorSchema, CountSchema, DateSchema, IdSchema, OptionalTextSchema, parseBody } from './schema';
 
 /** The service silently clamps `take` to this value. */
 export const COMMONS_VOTES_PAGE_SIZE = 25;
@@ -17,8 +15,8 @@ export const COMMONS_VOTES_PAGE_SIZE = 25;
 const MemberSchema = v.pipe(
   v.object({
     MemberId: IdSchema,
-    Name: TextSchema,
-    Party: TextSchema,
+    Name: VoterNameSchema,
+    Party: PartyNameSchema,
     PartyColour: ColorSchema,
     ProxyName: OptionalTextSchema,
   }),
@@ -35,7 +33,7 @@ const SummarySchema = v.object({
   DivisionId: IdSchema,
   Date: DateSchema,
   Number: IdSchema,
-  Title: TextSchema,
+  Title: DivisionTitleSchema,
   AyeCount: CountSchema,
   NoCount: CountSchema,
 });
@@ -71,7 +69,7 @@ function convertSummary(division) {
     house: 'commons',
     number: division.Number,
     date: division.Date,
-    title: division.Title.replace(/\s+/g, ' '),
+    title: division.Title,
     ayeCount: division.AyeCount,
     noCount: division.NoCount,
     isProvisional: false,
@@ -123,7 +121,7 @@ function buildParams({ memberId, startDate, endDate, searchTerm, skip, take }) {
     'queryParameters.includeWhenMemberWasTeller': memberId ? true : undefined,
     'queryParameters.startDate': startDate,
     'queryParameters.endDate': endDate,
-    'queryParameters.searchTerm': searchTerm || undefined,
+    'queryParameters.searchTerm': searchTerm ? buildTitleSearchTerm(searchTerm) : undefined,
     'queryParameters.skip': skip,
     'queryParameters.take': take,
   };

@@ -1,7 +1,13 @@
+import { UNKNOWN_PARTY } from '@/constants/parties';
 import { deduplicateByKey } from '@/lib/collections';
 import { groupVoters } from '@/lib/division';
 import { ApiError } from './api-error';
 import { COOPERATIVE_SUFFIX } from './members';
+import { createLabelSchema } from './schema';
+
+export const DivisionTitleSchema = createLabelSchema('Untitled division');
+export const VoterNameSchema = createLabelSchema('Name not listed');
+export const PartyNameSchema = createLabelSchema(UNKNOWN_PARTY.name);
 
 // The Commons service sends black for a party that has no color.
 const UNSET_COLOR = '#000000';

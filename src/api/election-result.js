@@ -1,11 +1,19 @@
 import * as v from 'valibot';
-import { ColorSchema, CountSchema, DateSchema, IdSchema, parseBody, TextSchema } from './schema';
+import {
+  ColorSchema,
+  CountSchema,
+  createLabelSchema,
+  DateSchema,
+  IdSchema,
+  OptionalTextSchema,
+  parseBody,
+} from './schema';
 
 const CandidateSchema = v.object({
-  name: TextSchema,
-  rankOrder: CountSchema,
+  name: createLabelSchema('Name not listed'),
+  rankOrder: v.nullable(CountSchema),
   votes: CountSchema,
-  party: v.nullish(v.object({ id: IdSchema, name: TextSchema, backgroundColour: ColorSchema })),
+  party: v.nullish(v.object({ id: IdSchema, name: OptionalTextSchema, backgroundColour: ColorSchema })),
 });
 
 const ElectionResultSchema = v.object({
@@ -14,7 +22,7 @@ const ElectionResultSchema = v.object({
     isGeneralElection: v.boolean(),
     majority: CountSchema,
     turnout: v.pipe(CountSchema, v.minValue(1)),
-    candidates: v.pipe(v.array(CandidateSchema), v.nonEmpty()),
+    candidates: v.nullable(v.pipe(v.array(CandidateSchema), v.nonEmpty())),
   }),
 });
 
@@ -22,7 +30,7 @@ function convertCandidate({ name, votes, party }) {
   return {
     name,
     voteCount: votes,
-    party: party ? { id: party.id, name: party.name, color: party.backgroundColour } : null,
+    party: party?.name ? { id: party.id, name: party.name, color: party.backgroundColour } : null,
   };
 }
 
@@ -32,8 +40,9 @@ function convertCandidate({ name, votes, party }) {
  */
 export function parseElectionResult(body) {
   const { value } = parseBody(ElectionResultSchema, body, 'Election result');
-  const ranked = [...value.candidates].sort((first, second) => first.rankOrder - second.rankOrder);
-  const isComplete = ranked.length > 1 && ranked.every(({ rankOrder }, index) => rankOrder <= index + 1);
+  const ranked = [...(value.candidates ?? [])].sort((first, second) => first.rankOrder - second.rankOrder);
+  const isComplete =
+    ranked.length > 1 && ranked.every(({ rankOrder }, index) => rankOrder !== null && rankOrder <= index + 1);
 
   return {
     date: value.electionDate,

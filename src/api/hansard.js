@@ -3,7 +3,15 @@ import { HOUSES } from '@/constants/houses';
 import { convertHtmlToExcerpt } from '@/lib/html-text';
 import { ApiError } from './api-error';
 import { buildOffsetPage } from './offset-page';
-import { CountSchema, DateSchema, IdSchema, OptionalTextSchema, parseBody, TextSchema } from './schema';
+import {
+  CountSchema,
+  createLabelSchema,
+  DateSchema,
+  IdSchema,
+  OptionalTextSchema,
+  parseBody,
+  TextSchema,
+} from './schema';
 
 /**
  * A contribution is `{ id, debateId, debateTitle, date, house, section, memberId, speakerName, attribution,
@@ -19,10 +27,11 @@ const PAGE_SIZE = 15;
 
 const HouseSchema = v.pipe(v.picklist(['Commons', 'Lords']), v.toLowerCase());
 const GuidSchema = v.pipe(TextSchema, v.toUpperCase());
-const TitleSchema = v.pipe(
-  TextSchema,
-  v.transform((title) => title.replace(/\s+/g, ' ')),
+const NullableGuidSchema = v.pipe(
+  v.nullable(v.string(), ''),
+  v.transform((guid) => guid.trim().toUpperCase() || null),
 );
+const TitleSchema = createLabelSchema('Untitled debate');
 const MemberIdSchema = v.pipe(
   v.nullish(IdSchema, null),
   v.transform((memberId) => (memberId > 0 ? memberId : null)),
@@ -32,9 +41,9 @@ const SearchSchema = v.object({
   TotalResultCount: CountSchema,
   Results: v.array(
     v.object({
-      ContributionExtId: GuidSchema,
+      ContributionExtId: NullableGuidSchema,
       ContributionTextFull: v.nullable(v.string(), ''),
-      DebateSectionExtId: GuidSchema,
+      DebateSectionExtId: NullableGuidSchema,
       DebateSection: TitleSchema,
       SittingDate: DateSchema,
       House: HouseSchema,
@@ -65,7 +74,7 @@ const DebateSchema = v.object({
   ChildDebates: v.nullish(v.array(v.lazy(() => DebateSchema)), []),
 });
 
-/** Returns `{ contributions, totalCount }`. */
+/** Returns `{ contributions, totalCount }`, with one contribution for each row. Its `id` or `debateId` can be null. */
 export function parseContributionSearch(body) {
   const { Results, TotalResultCount } = parseBody(SearchSchema, body, 'Contribution search');
   const contributions = Results.map((row) => ({
@@ -108,7 +117,10 @@ export function parseDebateContribution(body, contributionId) {
   return findContribution(parseBody(DebateSchema, body, 'Debate'), contributionId);
 }
 
-/** Returns `{ items, nextCursor, totalCount }`, newest sitting first. Every filter is optional. */
+/**
+ * Returns `{ items, nextCursor, totalCount }`, newest sitting first. Every filter is optional. It omits a row that
+ * lacks an id, which cannot be opened, and a row of another member: Hansard ignores a filter that it does not recognize.
+ */
 export async function fetchContributionPage(
   http,
   { memberId, searchTerm, house, startDate, endDate, skip = 0, take = PAGE_SIZE },
@@ -126,7 +138,18 @@ export async function fetchContributionPage(
   };
   const body = await http.getJson('hansard', '/search/contributions/Spoken.json', { params, signal });
   const { contributions, totalCount } = parseContributionSearch(body);
-  return buildOffsetPage(contributions, { skip, totalCount });
+  const page = buildOffsetPage(contributions, { skip, totalCount });
+  const items = contributions.filter(
+    (row) => row.id && row.debateId && (!memberId || row.memberId === memberId),
+  );
+  // An empty list would be shown as "none on record".
+  if (items.length === 0 && page.nextCursor !== null) {
+    throw new ApiError(
+      `Contribution search has 0 usable rows of rowCount=${contributions.length} at skip=${skip}`,
+      { kind: 'malformed' },
+    );
+  }
+  return { ...page, items };
 }
 
 /** Hansard has no route for one contribution, so this requests its debate, which also names no member. */

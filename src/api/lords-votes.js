@@ -1,16 +1,14 @@
 import * as v from 'valibot';
 import { computeDivisionResult } from '@/lib/division';
 import { convertHtmlToText } from '@/lib/html-text';
-import { buildDivisionRecord } from './division-record';
+import { buildTitleSearchTerm } from '@/lib/search-text';
 import {
-  ColorSchema,
-  CountSchema,
-  DateSchema,
-  IdSchema,
-  OptionalTextSchema,
-  parseBody,
-  TextSchema,
-} from './schema';
+  buildDivisionRecord,
+  DivisionTitleSchema,
+  PartyNameSchema,
+  VoterNameSchema,
+} from './division-record';
+import { ColorSchema, CountSchema, DateSchema, IdSchema, OptionalTextSchema, parseBody } from './schema';
 
 /** Every search row holds the full member lists, about 70 kB, so a page is small. */
 export const LORDS_VOTES_PAGE_SIZE = 5;
@@ -19,7 +17,7 @@ export const LORDS_VOTES_PAGE_SIZE = 5;
 const MAX_MOTION_LENGTH = 1_500;
 
 const MemberSchema = v.pipe(
-  v.object({ memberId: IdSchema, name: TextSchema, party: TextSchema, partyColour: ColorSchema }),
+  v.object({ memberId: IdSchema, name: VoterNameSchema, party: PartyNameSchema, partyColour: ColorSchema }),
   v.transform(({ memberId, name, party, partyColour }) => ({
     memberId,
     name,
@@ -29,20 +27,27 @@ const MemberSchema = v.pipe(
   })),
 );
 
-const DivisionSchema = v.object({
+const DivisionFieldsSchema = v.object({
   divisionId: IdSchema,
   date: DateSchema,
   number: IdSchema,
-  title: TextSchema,
+  title: DivisionTitleSchema,
   authoritativeContentCount: CountSchema,
   authoritativeNotContentCount: CountSchema,
   isInquorate: v.nullish(v.boolean(), false),
   amendmentMotionNotes: OptionalTextSchema,
-  contents: v.array(MemberSchema),
-  notContents: v.array(MemberSchema),
+  contents: v.nullable(v.array(MemberSchema)),
+  notContents: v.nullable(v.array(MemberSchema)),
   contentTellers: v.nullish(v.array(MemberSchema), []),
   notContentTellers: v.nullish(v.array(MemberSchema), []),
 });
+
+// A lobby's list may be null only when that lobby has no votes.
+const DivisionSchema = v.pipe(
+  DivisionFieldsSchema,
+  v.check((division) => division.contents !== null || division.authoritativeContentCount === 0),
+  v.check((division) => division.notContents !== null || division.authoritativeNotContentCount === 0),
+);
 
 function convertMotion(html) {
   const text = convertHtmlToText(html ?? '').replace(/\s*The (House|Committee) divided[:.]?$/, '');
@@ -55,7 +60,7 @@ function convertDivision(division) {
     house: 'lords',
     number: division.number,
     date: division.date,
-    title: division.title.replace(/\s+/g, ' '),
+    title: division.title,
     ayeCount: division.authoritativeContentCount,
     noCount: division.authoritativeNotContentCount,
     isProvisional: false,
@@ -64,8 +69,8 @@ function convertDivision(division) {
     summary: { ...summary, result: division.isInquorate ? 'inquorate' : computeDivisionResult(summary) },
     motionText: convertMotion(division.amendmentMotionNotes),
     lists: {
-      ayes: division.contents,
-      noes: division.notContents,
+      ayes: division.contents ?? [],
+      noes: division.notContents ?? [],
       ayeTellers: division.contentTellers,
       noTellers: division.notContentTellers,
       nonVoters: [],
@@ -88,7 +93,7 @@ function buildParams({ memberId, startDate, endDate, searchTerm, skip, take }) {
     IncludeWhenMemberWasTeller: memberId ? true : undefined,
     StartDate: startDate,
     EndDate: endDate,
-    SearchTerm: searchTerm || undefined,
+    SearchTerm: searchTerm ? buildTitleSearchTerm(searchTerm) : undefined,
     skip,
     take,
   };

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { groupByKey } from '@/lib/collections';
 import { HOUSE_NUMBERS } from './members';
-import { IdSchema, OptionalDateSchema, parseBody, TextSchema } from './schema';
+import { createLabelSchema, IdSchema, OptionalDateSchema, parseBody } from './schema';
 
 const REGISTRATION_NOTE = /^\((Registered .+)\)$/;
 
@@ -18,7 +18,7 @@ const RegisterSchema = v.object({
   value: v.array(
     v.object({
       id: IdSchema,
-      name: TextSchema,
+      name: createLabelSchema('Category not listed'),
       sortOrder: v.nullish(v.number(), 0),
       interests: v.nullish(v.array(InterestSchema), []),
     }),

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import * as v from 'valibot';
+import { UNKNOWN_PARTY } from '@/constants/parties';
 import { deduplicateByKey } from '@/lib/collections';
 import { foldText } from '@/lib/search-text';
 import { ApiError } from './api-error';
@@ -24,25 +25,27 @@ const GOVERNMENT_TYPE = 0;
 export const COOPERATIVE_SUFFIX = ' (Co-op)';
 const INACTIVE_STATUSES = { 1: 'suspended', 2: 'leave', 3: 'disqualified' };
 
+const PartySchema = v.object({
+  id: IdSchema,
+  name: TextSchema,
+  abbreviation: OptionalTextSchema,
+  backgroundColour: ColorSchema,
+  governmentType: v.nullish(v.number()),
+});
+
 const MemberItemSchema = v.object({
   value: v.object({
     id: IdSchema,
     nameDisplayAs: TextSchema,
-    nameListAs: TextSchema,
-    latestParty: v.object({
-      id: IdSchema,
-      name: TextSchema,
-      abbreviation: OptionalTextSchema,
-      backgroundColour: ColorSchema,
-      governmentType: v.nullish(v.number()),
-    }),
+    nameListAs: OptionalTextSchema,
+    latestParty: v.nullable(PartySchema, UNKNOWN_PARTY),
     latestHouseMembership: v.object({
       house: v.picklist(Object.values(HOUSE_NUMBERS)),
       membershipFrom: OptionalTextSchema,
       membershipFromId: v.nullish(IdSchema, null),
       membershipStartDate: DateSchema,
       membershipEndDate: OptionalDateSchema,
-      membershipStatus: v.nullish(v.object({ statusIsActive: v.boolean(), statusId: IdSchema })),
+      membershipStatus: v.nullish(v.object({ statusIsActive: v.boolean(), statusId: v.nullish(IdSchema) })),
     }),
   }),
 });
@@ -67,7 +70,7 @@ function convertMemberItem({ value }) {
     id: value.id,
     house: isCommons ? 'commons' : 'lords',
     name: value.nameDisplayAs,
-    sortName: foldText(value.nameListAs.split(',')[0]),
+    sortName: foldText((value.nameListAs ?? value.nameDisplayAs).split(',')[0]),
     partyId: party.id,
     isCooperative: party.name.endsWith(COOPERATIVE_SUFFIX),
     constituencyId: isCommons ? membership.membershipFromId : null,

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { DivisionTitleSchema } from './division-record';
 import { HOUSE_NUMBERS } from './members';
 import { buildOffsetPage } from './offset-page';
-import { CountSchema, DateSchema, IdSchema, parseBody, TextSchema } from './schema';
+import { CountSchema, DateSchema, IdSchema, parseBody } from './schema';
 
 const PAGE_SIZE = 20;
 
@@ -13,7 +14,7 @@ const VotingSchema = v.object({
         id: IdSchema,
         date: DateSchema,
         divisionNumber: IdSchema,
-        title: TextSchema,
+        title: DivisionTitleSchema,
         inAffirmativeLobby: v.boolean(),
         inNegativeLobby: v.boolean(),
         actedAsTeller: v.boolean(),

@@ -24,6 +24,14 @@ export const OptionalTextSchema = v.pipe(
   v.transform((text) => text.trim() || null),
 );
 
+/** For a label that the service may leave null or blank. A missing key is still invalid. */
+export function createLabelSchema(defaultLabel) {
+  return v.pipe(
+    v.nullable(v.string(), ''),
+    v.transform((text) => text.replace(/\s+/g, ' ').trim() || defaultLabel),
+  );
+}
+
 /** Parliament's timestamps are London wall-clock times with no offset, so the date is the first 10 characters. */
 export const DateSchema = v.pipe(
   v.string(),

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { addDaysToDate } from '@/lib/date';
-import { DateSchema, OptionalDateSchema, parseBody, TextSchema } from './schema';
+import { DateSchema, OptionalDateSchema, parseBody } from './schema';
 
 // The service may omit a period that began before the requested start date.
 const LOOKBACK_DAY_COUNT = 90;
 
 const NonSittingSchema = v.array(
   v.object({
-    House: v.pipe(TextSchema, v.toLowerCase()),
+    House: v.pipe(v.nullable(v.string(), ''), v.trim(), v.toLowerCase()),
     StartDate: DateSchema,
     EndDate: OptionalDateSchema,
   }),

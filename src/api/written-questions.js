@@ -15,20 +15,25 @@ const PAGE_SIZE = 20;
 
 const FlagSchema = v.nullish(v.boolean(), false);
 
+const SummarySchema = v.object({
+  id: IdSchema,
+  uin: OptionalTextSchema,
+  heading: OptionalTextSchema,
+  answeringBodyName: OptionalTextSchema,
+  dateTabled: DateSchema,
+  dateForAnswer: OptionalDateSchema,
+  dateAnswered: OptionalDateSchema,
+  isWithdrawn: FlagSchema,
+  answerIsHolding: FlagSchema,
+});
+
 const QuestionItemSchema = v.object({
   value: v.object({
-    id: IdSchema,
+    ...SummarySchema.entries,
     uin: TextSchema,
     askingMemberId: IdSchema,
     memberHasInterest: FlagSchema,
-    heading: OptionalTextSchema,
-    answeringBodyName: OptionalTextSchema,
-    dateTabled: DateSchema,
-    dateForAnswer: OptionalDateSchema,
-    dateAnswered: OptionalDateSchema,
     dateAnswerCorrected: OptionalDateSchema,
-    isWithdrawn: FlagSchema,
-    answerIsHolding: FlagSchema,
     questionText: TextSchema,
     answerText: OptionalTextSchema,
     answeringMemberId: v.nullish(IdSchema, null),
@@ -36,7 +41,10 @@ const QuestionItemSchema = v.object({
   }),
 });
 
-const QuestionSearchSchema = v.object({ totalResults: CountSchema, results: v.array(QuestionItemSchema) });
+const QuestionSearchSchema = v.object({
+  totalResults: CountSchema,
+  results: v.array(v.object({ value: SummarySchema })),
+});
 
 function convertStatus({ isWithdrawn, answerIsHolding, dateAnswered }) {
   if (isWithdrawn) return 'withdrawn';
@@ -48,7 +56,7 @@ function convertSummary({ value }) {
   return {
     id: value.id,
     // The heading is assigned some time after a question is tabled.
-    heading: value.heading ?? `Question ${value.uin}`,
+    heading: value.heading ?? (value.uin ? `Question ${value.uin}` : 'Written question'),
     department: value.answeringBodyName,
     askedOn: value.dateTabled,
     dueOn: value.dateForAnswer,

@@ -16,6 +16,9 @@ export const PARTY_IDS = {
   restore: 1117,
 };
 
+/** The party of a member or voter for whom the service gives none. The Members API has no party with this id. */
+export const UNKNOWN_PARTY = { id: 0, name: 'Party not listed' };
+
 export const SPEAKER_PARTY_IDS = [PARTY_IDS.speaker, PARTY_IDS.lordSpeaker];
 
 /** Groups that take no party whip, in seating order. They sit between the government and the other parties. */
@@ -24,6 +27,7 @@ export const UNALIGNED_PARTY_IDS = [
   PARTY_IDS.crossbench,
   PARTY_IDS.nonAffiliated,
   PARTY_IDS.independent,
+  UNKNOWN_PARTY.id,
 ];
 
 /** Search terms that select a party in addition to its official name and abbreviation. */

@@ -1,4 +1,4 @@
-import { PARTY_IDS } from '@/constants/parties';
+import { PARTY_IDS, UNKNOWN_PARTY } from '@/constants/parties';
 import { getPartyLabel } from './member';
 
 const LAST_BRACKETED_TEXT = /\(([^()]+)\)\s*$/;
@@ -43,5 +43,10 @@ export function getSpeaker({ attribution, house, memberId, speakerName }, roster
   const speaker = { name: getSpeakerName(speakerName, member), house };
   const attributed = findAttributedParty(attribution, roster.parties);
   if (attributed) return { ...speaker, party: attributed.party, partyLabel: getPartyLabel(attributed) };
-  return { ...speaker, party: null, partyLabel: member ? `Currently ${getPartyLabel(member)}` : null };
+  const hasCurrentParty = member && member.party.id !== UNKNOWN_PARTY.id;
+  return {
+    ...speaker,
+    party: null,
+    partyLabel: hasCurrentParty ? `Currently ${getPartyLabel(member)}` : null,
+  };
 }

@@ -1,4 +1,4 @@
-import { SPEAKER_PARTY_IDS, UNALIGNED_PARTY_IDS } from '@/constants/parties';
+import { SPEAKER_PARTY_IDS, UNALIGNED_PARTY_IDS, UNKNOWN_PARTY } from '@/constants/parties';
 import { compareStrings, groupByKey, indexByKey } from './collections';
 import { getDisplayedVote, isTellerVote, isVoteForSide, ungroupVoters } from './division';
 import { getNonVotingReason } from './non-voting-reason';
@@ -18,7 +18,10 @@ export function getPartyAbsenceReason(party) {
 }
 
 function resolveParties(division, roster) {
-  const knownParties = indexByKey([...roster.parties, DEPUTY_SPEAKERS], ({ name }) => name);
+  const knownParties = indexByKey(
+    [{ ...UNKNOWN_PARTY, color: null }, ...roster.parties, DEPUTY_SPEAKERS],
+    ({ name }) => name,
+  );
   return new Map(
     division.parties.map((party, index) => [
       party.name,

@@ -1,5 +1,5 @@
 import { HOUSES } from '@/constants/houses';
-import { PARTY_IDS, SPEAKER_PARTY_IDS } from '@/constants/parties';
+import { PARTY_IDS, SPEAKER_PARTY_IDS, UNKNOWN_PARTY } from '@/constants/parties';
 import { joinDetails } from './format';
 
 const HONORIFIC_PREFIX = /^((Mr|Mrs|Ms|Miss|Mx|Dr|Sir|Dame|Rev|Professor) )+/;
@@ -47,9 +47,10 @@ export function describeMember(member) {
     if (member.party.id === PARTY_IDS.bishops) return 'Bishop in the House of Lords';
     return joinDetails(getPartyLabel(member), member.peerageType);
   }
-  if (member.status === 'former') return `Former MP for ${member.constituencyName}`;
-  if (isSpeaker(member)) return `${HOUSES.commons.speakerTitle} and MP for ${member.constituencyName}`;
-  return `${getPartyLabel(member)} MP for ${member.constituencyName}`;
+  const role = member.constituencyName ? `MP for ${member.constituencyName}` : 'MP';
+  if (member.status === 'former') return `Former ${role}`;
+  if (isSpeaker(member)) return `${HOUSES.commons.speakerTitle} and ${role}`;
+  return member.party.id === UNKNOWN_PARTY.id ? role : `${getPartyLabel(member)} ${role}`;
 }
 
 export function getMemberWebUrl(memberId) {

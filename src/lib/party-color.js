@@ -1,6 +1,6 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
-import { PARTY_IDS, SPEAKER_PARTY_IDS } from '@/constants/parties';
+import { PARTY_IDS, SPEAKER_PARTY_IDS, UNKNOWN_PARTY } from '@/constants/parties';
 import { PALETTES } from '@/constants/theme';
 
 extend([a11yPlugin]);
@@ -17,7 +17,7 @@ const adjustedColors = { light: new Map(), dark: new Map() };
 
 function getBaseColor({ id, color }) {
   if (color) return color;
-  if (id === PARTY_IDS.nonAffiliated) return NON_AFFILIATED_COLOR;
+  if (id === PARTY_IDS.nonAffiliated || id === UNKNOWN_PARTY.id) return NON_AFFILIATED_COLOR;
   return colord({ h: Math.abs(id * GOLDEN_ANGLE_DEGREES) % 360, s: 40, l: 50 }).toHex();
 }
 

@@ -36,6 +36,16 @@ export function createMatcher(query) {
   return (searchText) => prefixes.length > 0 && prefixes.every((prefix) => searchText.includes(prefix));
 }
 
+/**
+ * Returns the term for a service that finds `query` as a substring of a title. Official titles use both ' and ’, so
+ * the term is the longest part of `query` that has neither.
+ */
+export function buildTitleSearchTerm(query) {
+  const parts = query.split(APOSTROPHES).map((part) => part.replace(/\s+/g, ' ').trim());
+  const [longestPart] = parts.sort((first, second) => second.length - first.length);
+  return longestPart || query;
+}
+
 /** Returns 'empty', 'tooLong' or 'valid'. Call it first: folding an oversized query is slow. */
 export function classifyQuery(query) {
   const { length } = query.trim();

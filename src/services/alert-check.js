@@ -15,11 +15,8 @@ async function fetchVotePage(http, filters, options) {
   };
 }
 
-// Hansard answers a filter that it does not recognize with every member's speeches.
-async function fetchSpeechPage(http, filters, options) {
-  const speechFilters = { ...filters, house: 'commons', take: SPEECH_PAGE_SIZE };
-  const { items, nextCursor } = await fetchContributionPage(http, speechFilters, options);
-  return { items: items.filter(({ memberId }) => memberId === filters.memberId), nextCursor };
+function fetchSpeechPage(http, filters, options) {
+  return fetchContributionPage(http, { ...filters, house: 'commons', take: SPEECH_PAGE_SIZE }, options);
 }
 
 /** Resolves to `{ feedState, newItems, isTruncated, hasFailed }`. A failed page leaves feedState unchanged. */

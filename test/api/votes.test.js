@@ -5,7 +5,7 @@ import {
   parseCommonsDivision,
   parseCommonsMemberVotePage,
 } from '@/api/commons-votes';
-import { fetchLordsDivisionCount, parseLordsDivision } from '@/api/lords-votes';
+import { fetchLordsDivisionCount, fetchLordsDivisionPage, parseLordsDivision } from '@/api/lords-votes';
 import { getMemberVote } from '@/lib/division';
 import { addDivision } from '../../dev/mock-server/division-records';
 import { buildDivision, buildDivisionBody } from '../support/division-fixtures';
@@ -54,6 +54,16 @@ describe('parseCommonsDivision', () => {
     },
   );
 
+  test('labels a null title', () => {
+    expect(parseCommonsDivision({ ...body, Title: null }).title).toBe('Untitled division');
+  });
+
+  test('keeps the vote of a member whose name and party are null', () => {
+    const voter = { ...body.Ayes[0], Name: null, Party: null };
+
+    expect(getMemberVote(parseCommonsDivision({ ...body, Ayes: [voter] }), voter.MemberId)).toBe('aye');
+  });
+
   test('rejects votes with no names', () => {
     expect(() => parseCommonsDivision({ ...body, Ayes: [], Noes: [] })).toThrow(MALFORMED);
   });
@@ -73,6 +83,22 @@ describe('parseLordsDivision', () => {
     expect(getMemberVote(buildDivision({ house: 'lords', noTellerIds: [PEER.id] }), PEER.id)).toBe(
       'teller_no',
     );
+  });
+
+  test('accepts a null list for a lobby with no votes', () => {
+    const fields = { notContents: null, authoritativeNotContentCount: 0 };
+
+    expect(parseLordsDivision({ ...body, ...fields }).noCount).toBe(0);
+  });
+
+  test.each(['contents', 'notContents'])('rejects %s=null when that lobby has votes', (name) => {
+    expect(() => parseLordsDivision({ ...body, [name]: null })).toThrow(MALFORMED);
+  });
+
+  test('keeps the vote of a peer whose name and party are null', () => {
+    const voter = { ...body.contents[0], name: null, party: null };
+
+    expect(getMemberVote(parseLordsDivision({ ...body, contents: [voter] }), voter.memberId)).toBe('aye');
   });
 
   test('follows the service’s inquorate flag', () => {
@@ -120,6 +146,22 @@ describe('requests', () => {
     const { http } = await startServerWithVotes('commons', HEXHAM_MP.id);
 
     expect((await fetchCommonsDivisionPage(http, RANGE)).map(({ number }) => number)).toEqual([3, 2, 1]);
+  });
+
+  describe.each([
+    ['commons', fetchCommonsDivisionPage],
+    ['lords', fetchLordsDivisionPage],
+  ])('a title search in the %s', (house, fetchPage) => {
+    test.each(["keepers' lighthouse", 'keepers’ lighthouse', 'lighthouse   bill'])(
+      'for %j matches titles with either apostrophe',
+      async (searchTerm) => {
+        const { http, state } = await startTestServer();
+        addDivision(state, { house, date: DATE, number: 1, title: "Sample Keepers' Lighthouse Bill" });
+        addDivision(state, { house, date: DATE, number: 2, title: 'Sample Keepers’ Lighthouse Bill' });
+
+        expect(await fetchPage(http, { searchTerm })).toHaveLength(2);
+      },
+    );
   });
 
   test('a member’s page includes telling and omits missed divisions', async () => {

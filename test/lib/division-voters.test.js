@@ -1,5 +1,5 @@
 import { parseCommonsDivision } from '@/api/commons-votes';
-import { PARTY_IDS } from '@/constants/parties';
+import { PARTY_IDS, UNKNOWN_PARTY } from '@/constants/parties';
 import {
   computePartyBreakdown,
   getPartyAbsenceReason,
@@ -120,6 +120,14 @@ describe('listDissenters', () => {
     const [noId, ...ayeIds] = listVoterIds(house, { partyId: PARTY_IDS[partyKey] });
 
     expect(listDissenterIds(buildDivision({ house, ayeIds, noIds: [noId] }))).toEqual([]);
+  });
+
+  test('excludes voters whose party is not listed', () => {
+    const division = buildDivision({ ayeIds: otherIds, noIds: [firstId] });
+    const parties = [{ name: UNKNOWN_PARTY.name, color: null }];
+    const voterGroups = division.voterGroups.map((group) => ({ ...group, partyName: UNKNOWN_PARTY.name }));
+
+    expect(listDissenterIds({ ...division, parties, voterGroups })).toEqual([]);
   });
 
   test('returns none for a provisional division', () => {
