@@ -1,3 +1,4 @@
+import { useStore } from 'zustand';
 import { useRuntime } from './use-runtime';
 import { useShowToast } from './use-toast';
 
@@ -12,9 +13,7 @@ export function useOpenLink() {
   return (url) => linkOpener.openUrl(url).catch(() => showToast('Couldn’t open your browser.'));
 }
 
-/** Returns London's current date as 'YYYY-MM-DD'. */
+/** Returns London's current date as 'YYYY-MM-DD', and renders again when it changes. */
 export function useToday() {
-  // React Compiler would otherwise cache the first date for the lifetime of the component.
-  'use no memo';
-  return useRuntime().clock.getToday();
+  return useStore(useRuntime().dateStore, (state) => state.today);
 }

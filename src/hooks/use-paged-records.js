@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { deduplicateByKey } from '@/lib/collections';
-import { buildSavedList } from '@/services/saved-records';
+import { buildSavedList, getPagesQueryKey } from '@/services/saved-records';
 import { useRecordState, useSavedRecord } from './use-record';
 import { useRuntime } from './use-runtime';
 import { useIsOnline } from './use-sync';
@@ -38,7 +38,7 @@ export function usePagedRecords({
   const isOnline = useIsOnline();
   const saved = useSavedRecord(key, { isEnabled: isStored });
   const request = useInfiniteQuery({
-    queryKey: ['pages', key],
+    queryKey: getPagesQueryKey(key),
     queryFn: async ({ pageParam, signal }) => ({
       ...(await fetchPage(runtime, { cursor: pageParam, signal })),
       fetchedAtMs: runtime.clock.getNowMs(),

@@ -1,9 +1,18 @@
-import { getSavedRecordQueryKey } from './saved-records';
+import { startDateTracker } from './date-tracker';
+import { getSavedRecordQueryKey, isFetchedQuery } from './saved-records';
 
 /** Connects `runtime` to the device's events while the interface is mounted. Returns the stop function. */
 export function startLifecycle(runtime) {
-  const { alertMonitor, appState, connectionStore, networkMonitor, queryClient, recordCache, syncScheduler } =
-    runtime;
+  const {
+    alertMonitor,
+    appState,
+    connectionStore,
+    dateStore,
+    networkMonitor,
+    queryClient,
+    recordCache,
+    syncScheduler,
+  } = runtime;
 
   const stopFunctions = [
     recordCache.subscribe((key, record) => {
@@ -16,6 +25,9 @@ export function startLifecycle(runtime) {
       syncScheduler.syncIfStale();
       alertMonitor.check();
     }),
+    // A screen can stay mounted for days, and its query refetches only when it is invalidated.
+    dateStore.subscribe(() => queryClient.invalidateQueries({ predicate: isFetchedQuery })),
+    startDateTracker(runtime),
     appState.subscribeToForeground(syncScheduler.syncIfStale),
     appState.subscribeToForeground(alertMonitor.check),
     alertMonitor.subscribeToTargetChange(alertMonitor.check),

@@ -32,6 +32,7 @@ async function createRuntime(services) {
     rosterStore: createRosterStore({ recordCache }),
     digestStore: createDigestStore({ recordCache }),
     connectionStore: createStore(() => ({ isOnline: true })),
+    dateStore: createStore(() => ({ today: services.clock.getToday() })),
     toastStore: createStore(() => ({ toast: null })),
   };
   const steps = SYNC_STEPS.map((step) => () => step(runtime));

@@ -6,6 +6,16 @@ export function getRecordQueryKey(key) {
   return ['record', key];
 }
 
+/** The query that holds the fetched pages of the list `key`. */
+export function getPagesQueryKey(key) {
+  return ['pages', key];
+}
+
+/** True for a query whose key comes from getRecordQueryKey or getPagesQueryKey. */
+export function isFetchedQuery({ queryKey: [kind] }) {
+  return kind === 'record' || kind === 'pages';
+}
+
 /** The query that mirrors the record cache's entry for `key`. */
 export function getSavedRecordQueryKey(key) {
   return ['saved', key];
