@@ -5,7 +5,7 @@ import { getContributionPath } from '@/lib/contribution';
 import { formatCount } from '@/lib/format';
 import { encodeRecord } from '@/store/record-format';
 import { addDivision } from '../../dev/mock-server/division-records';
-import { holdByElection, vacateSeat } from '../../dev/mock-server/roster-events';
+import { dissolveCommons, holdByElection, vacateSeat } from '../../dev/mock-server/roster-events';
 import { addSpeech } from '../../dev/mock-server/sample-speeches';
 import {
   BATH,
@@ -49,6 +49,14 @@ async function closeApp({ runtime, services, server }) {
 }
 
 describe('header', () => {
+  test('hides "Write to" after a dissolution', async () => {
+    await renderProfile({ setUpServer: ({ state }) => dissolveCommons(state) });
+
+    await screen.findByText(/^Former MP for/);
+
+    expect(screen.queryByRole('button', { name: /^Write to/ })).not.toBeOnTheScreen();
+  });
+
   test('shows a new MP’s own majority and contact', async () => {
     const server = await startTestServer();
     const member = holdByElection(server.state, { constituencyId: HEXHAM.id, partyId: PARTY_IDS.green });

@@ -61,6 +61,13 @@ describe('fetchAttendance', () => {
     expect(await fetchAttendance(runtime, { ...MP, startDate })).toMatchObject({ startDate, heldCount: 1 });
   });
 
+  test('excludes divisions on the polling day of a by-election', async () => {
+    const startDate = addDaysToDate(TEST_TODAY, -150);
+    const { runtime } = await createRuntimeWithDivisions([{ date: startDate }, {}]);
+
+    expect(await fetchAttendance(runtime, { ...MP, startDate })).toMatchObject({ startDate, heldCount: 1 });
+  });
+
   test('sends two requests', async () => {
     const { runtime, server } = await createTestRuntime();
 
