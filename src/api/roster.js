@@ -16,7 +16,7 @@ export async function fetchRoster(http, { asOf, chairIds }) {
   const governmentPartyIds = new Set(
     members.filter(({ party }) => party.isGovernment).map(({ partyId }) => partyId),
   );
-  // Co-op members carry the Labour id with a different name and abbreviation; the last entry for an id is kept.
+  // Co-op members have the Labour id with a different name and abbreviation; the last entry for an id is kept.
   const parties = [...members]
     .sort((first, second) => second.isCooperative - first.isCooperative)
     .map(({ party }) => ({ ...party, isGovernment: governmentPartyIds.has(party.id) }));

@@ -19,7 +19,7 @@ export function useAlertSwitch({ onDenied } = {}) {
   const isEnabled = usePreference('notificationsOn');
   const [isRequesting, setIsRequesting] = useState(false);
 
-  async function turnOn() {
+  async function enableAlerts() {
     const isGranted = await alertMonitor.requestPermission();
     if (isGranted) await updatePreferences({ notificationsOn: true });
     else onDenied?.();
@@ -32,7 +32,7 @@ export function useAlertSwitch({ onDenied } = {}) {
       await updatePreferences({ notificationsOn: false });
     } else if (constituency) {
       setIsRequesting(true);
-      await turnOn().catch(() => showToast('Couldn’t turn alerts on. Please try again.'));
+      await enableAlerts().catch(() => showToast('Couldn’t turn alerts on. Please try again.'));
       setIsRequesting(false);
     } else {
       router.navigate('/find-my-mp');

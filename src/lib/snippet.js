@@ -53,7 +53,7 @@ function findAnchorIndex(matches) {
   return best.index;
 }
 
-/** Returns the range of about SNIPPET_LENGTH characters around anchorIndex, cut at spaces where there are any. */
+/** Returns the range of about SNIPPET_LENGTH characters around anchorIndex, truncated at spaces where there are any. */
 function selectRange(text, anchorIndex) {
   const earliestStart = Math.min(anchorIndex - LEADING_CONTEXT_LENGTH, text.length - SNIPPET_LENGTH);
   const wordStart = text.indexOf(' ', earliestStart) + 1 || anchorIndex;
@@ -66,7 +66,7 @@ function selectRange(text, anchorIndex) {
 
 /**
  * Returns the part of plainText that best matches `query`, as `[{ text, isMatch }]` on one line. With no match it
- * is the opening words. An ellipsis marks each cut.
+ * is the opening words. An ellipsis marks each truncation.
  */
 export function buildSnippet(plainText, query) {
   const text = plainText.replace(/\n/g, ' ');

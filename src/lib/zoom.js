@@ -38,7 +38,7 @@ export function panZoom(zoom, deltaX, deltaY, viewport) {
   };
 }
 
-/** Multiplies the scale by `factor`, within 1 to MAX_ZOOM_SCALE, and keeps the content under focalPoint still. */
+/** Multiplies the scale by `factor`, within 1 to MAX_ZOOM_SCALE, and keeps the content under focalPoint fixed. */
 export function scaleZoom(zoom, factor, focalPoint, viewport) {
   'worklet';
   const scale = clampValue(zoom.scale * factor, 1, MAX_ZOOM_SCALE);

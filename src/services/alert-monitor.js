@@ -51,7 +51,7 @@ export function createAlertMonitor(runtime) {
   // The task stays registered during a vacancy, so alerts resume after the by-election.
   function reconcileBackgroundTask() {
     return preferencesStore.getState().notificationsOn
-      ? notifier.registerBackgroundCheck(check)
+      ? notifier.registerBackgroundCheck(runQueuedCheck)
       : notifier.unregisterBackgroundCheck();
   }
 
@@ -77,14 +77,14 @@ export function createAlertMonitor(runtime) {
   }
 
   /** Checks run one at a time, and calls that arrive during a check share the next one. */
-  function check() {
+  function runQueuedCheck() {
     if (runExclusively.pendingCount === 0) latestCheck = runExclusively(runCancelableCheck);
     return latestCheck;
   }
 
   return {
     /** Resolves to whether the check succeeded. Never rejects. */
-    check,
+    check: runQueuedCheck,
 
     /** Calls `listener` when alerts are turned on or off, or the followed member changes. */
     subscribeToTargetChange,

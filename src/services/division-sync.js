@@ -8,7 +8,7 @@ import { getDivisionKey } from './division-loader';
 import { buildSavedList } from './saved-records';
 
 const SYNC_DAY_COUNT = 30;
-// The busiest recorded month had 57 divisions. The limit ends the loop if the service ignores `skip`.
+// The recorded maximum is 57 divisions in a month. The limit ends the loop if the service ignores `skip`.
 const MAX_SYNC_ITEM_COUNT = 200;
 
 export const getRecentDivisionsKey = (house) => `divisions/${house}`;

@@ -14,7 +14,7 @@ export function createPersistentStore({ storage, storageKey, version, schema }) 
   const unsavedChanges = {};
   let isLoaded = false;
 
-  async function loadOnce() {
+  async function loadStateOnce() {
     if (isLoaded) return;
     const storedState = v.parse(schema, v.parse(JsonObjectSchema, await storage.getItem(storageKey)));
     store.setState({ ...storedState, ...unsavedChanges });
@@ -23,7 +23,7 @@ export function createPersistentStore({ storage, storageKey, version, schema }) 
 
   // Loading first prevents a save from replacing stored values with defaults after a failed read.
   async function saveState() {
-    await loadOnce();
+    await loadStateOnce();
     await storage.setItem(storageKey, JSON.stringify({ version, ...store.getState() }));
   }
 
@@ -37,7 +37,7 @@ export function createPersistentStore({ storage, storageKey, version, schema }) 
     ...store,
 
     /** Resolves to whether the stored state was read. */
-    load: () => runStorageTask(loadOnce),
+    load: () => runStorageTask(loadStateOnce),
 
     /** Applies `changes` at once. Resolves to whether they were saved; the next update saves them again. */
     update(changes) {

@@ -44,7 +44,7 @@ export function createRecordCache({ storage, clock }) {
     }
   }
 
-  // Eviction follows the write, so a failed write removes nothing; the budget leaves room for one extra record.
+  // Eviction follows the write, so a failed write removes nothing; the budget allows for one extra record.
   async function storeEntry(storageKey, { header, text }) {
     headersByStorageKey ??= await loadHeaders();
     await storage.setItem(storageKey, text);

@@ -32,7 +32,7 @@ test('preserves each vote, proxy and party on the day across divisions', () => {
   expect(listAllVoters(decodeCommons(divisions))).toEqual(listAllVoters(divisions));
 });
 
-test('keeps the Houses apart where ids overlap', () => {
+test('distinguishes the Houses where ids overlap', () => {
   const divisions = [buildDivision({ id: 1, house: 'lords' }), buildDivision({ id: 1 })];
 
   expect(decodeCommons(divisions).map(({ house }) => house)).toEqual(['commons']);

@@ -38,7 +38,7 @@ test('with equal margins the larger turnout ranks first', () => {
   ).toEqual([2, 1]);
 });
 
-test('twelve amendments to one bill leave room for every other subject', () => {
+test('twelve amendments to one bill exclude no other subject', () => {
   const others = ['A', 'B', 'C', 'D'].map((title, index) => ({ title, noCount: 20 - index }));
 
   expect(selectIds(...TWELVE_AMENDMENTS, ...others)).toEqual([1, 13, 14, 15, 16]);

@@ -75,10 +75,10 @@ describe.each([1, 240, 241, 411, 650])('a lobby of %i dots', (dotCount) => {
   });
 
   test('has no overlap', () => {
-    const overlaps = (point, index) =>
+    const hasOverlap = (point, index) =>
       positions.slice(index + 1).some(({ x, y }) => Math.hypot(x - point.x, y - point.y) < 2 * radius);
 
-    expect(positions.filter(overlaps)).toEqual([]);
+    expect(positions.filter(hasOverlap)).toEqual([]);
   });
 });
 

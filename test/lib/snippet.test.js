@@ -12,7 +12,7 @@ const listHighlights = (text, query) =>
     .filter(({ isMatch }) => isMatch)
     .map((segment) => segment.text);
 
-test('cuts a long text at spaces around the match', () => {
+test('truncates a long text at spaces around the match', () => {
   expect(joinSnippet(`${FILLER}The canal is dry. ${FILLER}`, 'canal')).toMatch(
     /^…(Some|other|words|come|here\.) .*The canal is dry\..* (Some|other|words|come|here\.)…$/,
   );

@@ -15,7 +15,7 @@ describe('divisions', () => {
     expect(divisions.map(({ date }) => date)).toEqual(['2026-09-13', '2026-09-07']);
   });
 
-  test('keeps a Commons and a Lords division with the same id apart', () => {
+  test('distinguishes a Commons and a Lords division with the same id', () => {
     const divisions = [
       createSummary({ title: 'A' }),
       createSummary({ title: 'B', house: 'lords', noCount: 50 }),

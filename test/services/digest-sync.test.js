@@ -33,7 +33,7 @@ async function setUp(options) {
 }
 
 describe('refreshDigest', () => {
-  test('fetches every page of a busy week in both Houses', async () => {
+  test('fetches every page of a week in both Houses', async () => {
     const { runtime, server } = await setUp();
     for (let index = 0; index < 29; index += 1) {
       addDecidedDivision(server.state, { date: LAST_WEEK_START });

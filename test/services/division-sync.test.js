@@ -69,7 +69,7 @@ describe('loadDivision', () => {
     expect(await loadDivision(runtime, summary)).toMatchObject(summary);
   });
 
-  test('keeps the Houses apart where ids overlap', async () => {
+  test('distinguishes the Houses where ids overlap', async () => {
     const { runtime, server, reference } = await saveDivision();
     addDivision(server.state, { house: 'lords', id: reference.id });
 
@@ -100,7 +100,7 @@ describe('syncRecentDivisions', () => {
   const listServerIds = (server, count) => server.state.divisions.commons.slice(0, count).map(({ id }) => id);
   const addDivisions = (server, count) => Array.from({ length: count }, () => addDivision(server.state));
 
-  test('saves every division of a busy 30 days', async () => {
+  test('saves every page of the last 30 days', async () => {
     const { runtime, server } = await createTestRuntime();
     addDivisions(server, 57);
     const recentCount = server.state.divisions.commons.filter(
