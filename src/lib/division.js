@@ -92,9 +92,18 @@ export function getMemberVote(division, memberId) {
   return division.voterGroups.find(({ memberIds }) => memberIds.includes(memberId))?.vote ?? 'absent';
 }
 
+/** True when `division` lists its non-voters and memberId is not one of them. */
+function isMissingFromNonVoters({ voterGroups }, memberId) {
+  const nonVoterIds = voterGroups
+    .filter(({ vote }) => vote === 'absent')
+    .flatMap(({ memberIds }) => memberIds);
+  return nonVoterIds.length > 0 && !nonVoterIds.includes(memberId);
+}
+
 /**
  * Returns the vote of a roster `member`, or null when they were not a member of that House on the day. A member
- * whom a provisional division does not name may have been a teller, so their vote is 'unknown'.
+ * whom a provisional division does not name may have been a teller, and one whom the non-voters omit may have
+ * left since the roster was saved, so their vote is 'unknown'.
  */
 export function getDisplayedVote(division, member) {
   const vote = getMemberVote(division, member.id);
@@ -103,7 +112,7 @@ export function getDisplayedVote(division, member) {
   const isInMembership =
     member.startDate < division.date && !(member.endDate && member.endDate <= division.date);
   if (member.house !== division.house || !isInMembership) return null;
-  return division.isProvisional ? 'unknown' : 'absent';
+  return division.isProvisional || isMissingFromNonVoters(division, member.id) ? 'unknown' : 'absent';
 }
 
 export function getVoteLabel(vote, house) {

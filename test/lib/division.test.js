@@ -97,6 +97,10 @@ describe('votes', () => {
     expect(getDisplayedVote({ ...buildDivision({}), isProvisional: true }, member)).toBe('unknown');
   });
 
+  test('a member who is in no list of a division, not even its non-voters, is unknown', () => {
+    expect(getDisplayedVote(buildDivision({}), { ...member, id: 99_999 })).toBe('unknown');
+  });
+
   test('a member has no vote to show before their startDate', () => {
     expect(getDisplayedVote(buildDivision({ date: '2020-01-06' }), member)).toBeNull();
   });

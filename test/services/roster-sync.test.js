@@ -1,4 +1,4 @@
-import { PARTY_IDS } from '@/constants/parties';
+import { PARTY_IDS, UNKNOWN_PARTY } from '@/constants/parties';
 import { syncRoster } from '@/services/roster-sync';
 import { getSnapshotDate, getSnapshotElectionResult, getSnapshotEmail } from '@/store/snapshot';
 import { FAULT_HANDLERS } from '../../dev/mock-server/faults';
@@ -36,6 +36,20 @@ test('gives a new MP neither the majority nor the email of the previous one', as
 
   const { member } = getRoster(runtime).constituenciesById.get(HEXHAM.id);
   expect([getSnapshotElectionResult(member), getSnapshotEmail(member.id)]).toEqual([null, null]);
+});
+
+test('keeps the seat of an MP whose party is null', async () => {
+  const { runtime } = await createTestRuntime();
+  async function getJson(...parameters) {
+    const body = await runtime.http.getJson(...parameters);
+    const item = body.items?.find(({ value }) => value.id === HEXHAM_MP.id);
+    if (item) item.value.latestParty = null;
+    return body;
+  }
+
+  await syncRoster({ ...runtime, http: { getJson } });
+
+  expect(getRoster(runtime).constituenciesById.get(HEXHAM.id).member.party).toMatchObject(UNKNOWN_PARTY);
 });
 
 test('takes the government from governmentType', async () => {
