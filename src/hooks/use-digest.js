@@ -17,8 +17,8 @@ export function useCurrentWeekStart() {
 }
 
 /**
- * Returns `{ data, quietDigest, notice, asOf, refresh }`, and sends no request: the sync updates it.
- * `data` is the newest digest with activity. `quietDigest` is the current week's if it has none, else null.
+ * Returns `{ data, inactiveDigest, notice, asOf, refresh }`, and sends no request: the sync updates it.
+ * `data` is the newest digest with activity. `inactiveDigest` is the current week's if it has none, else null.
  */
 export function useNewestDigest() {
   const digests = useDigests();
@@ -26,9 +26,9 @@ export function useNewestDigest() {
   const { notice, syncNow } = useSync();
 
   const digest = digests.find(hasActivity) ?? digests[0];
-  const quietDigest =
+  const inactiveDigest =
     digests.find((other) => other.weekStart === currentWeekStart && !hasActivity(other)) ?? null;
-  return { data: digest, quietDigest, notice, asOf: (quietDigest ?? digest).asOf, refresh: syncNow };
+  return { data: digest, inactiveDigest, notice, asOf: (inactiveDigest ?? digest).asOf, refresh: syncNow };
 }
 
 function getStatus({ digest, isOnline, request }) {

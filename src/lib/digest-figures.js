@@ -10,6 +10,8 @@ function createFigure(count, isExact, singularLabel, pluralLabel = singularLabel
   };
 }
 
+const isUnknownVote = (vote) => vote === 'unknown' || vote === 'unlisted';
+
 /**
  * Returns `{ votedCount, heldCount, unknownCount }` for `votes`, which holds results of getDisplayedVote. A division
  * from before the member's election (null) is not counted as held.
@@ -17,9 +19,9 @@ function createFigure(count, isExact, singularLabel, pluralLabel = singularLabel
 export function countMemberVotes(votes) {
   const heldVotes = votes.filter((vote) => vote !== null);
   return {
-    votedCount: heldVotes.filter((vote) => vote !== 'absent' && vote !== 'unknown').length,
+    votedCount: heldVotes.filter((vote) => vote !== 'absent' && !isUnknownVote(vote)).length,
     heldCount: heldVotes.length,
-    unknownCount: heldVotes.filter((vote) => vote === 'unknown').length,
+    unknownCount: heldVotes.filter(isUnknownVote).length,
   };
 }
 

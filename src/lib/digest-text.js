@@ -41,7 +41,7 @@ export function formatVoteTotals(digest) {
 export function describeMemberWeek(member, digest, { votedCount, heldCount, unknownCount }) {
   if (listHouseDivisions(digest, 'commons').length === 0) return 'No Commons votes to show';
   if (heldCount === 0) return `Elected on ${formatLongDate(member.startDate)}, after these votes`;
-  if (votedCount === 0 && unknownCount > 0) return 'Their votes aren’t known offline';
+  if (votedCount === 0 && unknownCount > 0) return 'Their votes aren’t in this record';
   const heldText = formatQuantity(
     heldCount,
     isSourceComplete(digest, 'commons') ? 'Commons vote' : 'listed vote',

@@ -102,8 +102,8 @@ function isMissingFromNonVoters({ voterGroups }, memberId) {
 
 /**
  * Returns the vote of a roster `member`, or null when they were not a member of that House on the day. A member
- * whom a provisional division does not name may have been a teller, and one whom the non-voters omit may have
- * left since the roster was saved, so their vote is 'unknown'.
+ * whom a provisional division does not name may have been a teller, so their vote is 'unknown'. One whom even the
+ * non-voters omit may have left since the roster was saved, and is 'unlisted'.
  */
 export function getDisplayedVote(division, member) {
   const vote = getMemberVote(division, member.id);
@@ -112,7 +112,8 @@ export function getDisplayedVote(division, member) {
   const isInMembership =
     member.startDate < division.date && !(member.endDate && member.endDate <= division.date);
   if (member.house !== division.house || !isInMembership) return null;
-  return division.isProvisional || isMissingFromNonVoters(division, member.id) ? 'unknown' : 'absent';
+  if (division.isProvisional) return 'unknown';
+  return isMissingFromNonVoters(division, member.id) ? 'unlisted' : 'absent';
 }
 
 export function getVoteLabel(vote, house) {
@@ -126,6 +127,7 @@ export function getVoteLabel(vote, house) {
     teller: 'Teller',
     absent: 'No vote recorded',
     unknown: 'Not known offline',
+    unlisted: 'Not listed',
   }[vote];
 }
 

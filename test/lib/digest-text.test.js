@@ -18,7 +18,7 @@ test.each([
   [['aye', 'absent', 'teller_no'], 'Took part in 2 of 3 Commons votes'],
   [['aye', 'unknown', null], 'Took part in at least 1 of 2 Commons votes'],
   [['absent', 'absent'], 'No vote recorded in 2 Commons votes'],
-  [['unknown'], 'Their votes aren’t known offline'],
+  [['unknown'], 'Their votes aren’t in this record'],
   [[null], 'Elected on 1 October 2026, after these votes'],
 ])('describes the votes %j as "%s"', (votes, expected) => {
   const digest = createDigest({ divisions: [createSummary()] });

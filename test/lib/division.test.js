@@ -97,8 +97,8 @@ describe('votes', () => {
     expect(getDisplayedVote({ ...buildDivision({}), isProvisional: true }, member)).toBe('unknown');
   });
 
-  test('a member who is in no list of a division, not even its non-voters, is unknown', () => {
-    expect(getDisplayedVote(buildDivision({}), { ...member, id: 99_999 })).toBe('unknown');
+  test('a member who is in no list of a division, not even its non-voters, is unlisted', () => {
+    expect(getDisplayedVote(buildDivision({}), { ...member, id: 99_999 })).toBe('unlisted');
   });
 
   test('a member has no vote to show before their startDate', () => {

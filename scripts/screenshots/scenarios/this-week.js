@@ -39,7 +39,7 @@ const scrollAfterSync = (heading) => async (context) => {
 };
 
 const failWith = (mode) => (server) => server.faults.add({ mode });
-const setUpQuietWeek = ({ state }) => clearCurrentWeek(state);
+const setUpInactiveWeek = ({ state }) => clearCurrentWeek(state);
 
 export const scenarios = [
   {
@@ -61,7 +61,7 @@ export const scenarios = [
   {
     name: 'this-week-no-votes-yet',
     ...SYNCED_WITH_MP,
-    setUpServer: setUpQuietWeek,
+    setUpServer: setUpInactiveWeek,
     interact: waitForSync,
     expectedText: 'No votes yet this week',
   },
@@ -79,7 +79,7 @@ export const scenarios = [
   {
     name: 'this-week-my-mp-votes',
     ...SYNCED_WITH_MP,
-    setUpServer: setUpQuietWeek,
+    setUpServer: setUpInactiveWeek,
     async interact(context) {
       await waitForSync(context);
       await context.page.getByText('Show each vote').click();
@@ -91,7 +91,7 @@ export const scenarios = [
     name: 'this-week-my-mp-error',
     ...SYNCED_WITH_MP,
     setUpServer(server) {
-      setUpQuietWeek(server);
+      setUpInactiveWeek(server);
       server.faults.add({ mode: 'serverError', urlPart: '/commonsVotes/division/' });
     },
     interact: scrollAfterSync('Your MP'),
@@ -107,14 +107,14 @@ export const scenarios = [
   {
     name: 'this-week-key-votes',
     ...SYNCED_WITH_MP,
-    setUpServer: setUpQuietWeek,
+    setUpServer: setUpInactiveWeek,
     interact: scrollAfterSync('Key votes'),
     expectedText: 'See all',
   },
   {
     name: 'this-week-bills-and-petitions',
     ...SYNCED_WITH_MP,
-    setUpServer: setUpQuietWeek,
+    setUpServer: setUpInactiveWeek,
     interact: scrollAfterSync('Petitions'),
     expectedText: 'Petitions',
   },

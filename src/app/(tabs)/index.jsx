@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { DigestView } from '@/components/digest/digest-view';
-import { QuietWeekNotice } from '@/components/digest/quiet-week-notice';
+import { InactiveWeekNotice } from '@/components/digest/inactive-week-notice';
 import { ShareDigestSheet } from '@/components/digest/share-digest-sheet';
 import { WeekHero } from '@/components/digest/week-hero';
 import { WeekPickerSheet } from '@/components/digest/week-picker-sheet';
@@ -44,7 +44,7 @@ export default function ThisWeekScreen() {
   return (
     <Screen isTab title="This Week" headerRight={headerRight}>
       <ScrollBody onRefresh={refresh}>
-        {!selectedWeekStart && newest.quietDigest && <QuietWeekNotice digest={newest.quietDigest} />}
+        {!selectedWeekStart && newest.inactiveDigest && <InactiveWeekNotice digest={newest.inactiveDigest} />}
         {digest ? (
           <DigestView key={weekStart} digest={digest} notice={notice} asOf={asOf} onOpenPicker={openPicker} />
         ) : (

@@ -16,6 +16,7 @@ const STYLES_BY_VOTE = {
   both: { tone: 'foreground', backgroundClass: 'bg-foreground' },
   absent: UNRECORDED_STYLE,
   unknown: UNRECORDED_STYLE,
+  unlisted: UNRECORDED_STYLE,
 };
 
 /** One segment for each of an MP's `votes`, above the count of each kind. */

@@ -9,7 +9,7 @@ const NEUTRAL_STYLE = { icon: null, tone: 'secondary', backgroundClass: 'bg-back
 
 const STYLES_BY_VOTE = { aye: AYE_STYLE, teller_aye: AYE_STYLE, no: NO_STYLE, teller_no: NO_STYLE };
 
-/** `vote` is a result of getMemberVote, or 'unknown'. */
+/** `vote` is a result of getDisplayedVote. */
 export function VoteBadge({ vote, house }) {
   const { icon, tone, backgroundClass } = STYLES_BY_VOTE[vote] ?? NEUTRAL_STYLE;
   return (

@@ -4,7 +4,7 @@ import { Panel } from '@/components/ui/panel';
 import { describeMissingVotes } from '@/lib/digest-text';
 
 /** Stands above an earlier week while `digest`, the current week's, has no activity. */
-export function QuietWeekNotice({ digest }) {
+export function InactiveWeekNotice({ digest }) {
   return (
     <Panel className="mb-2.5">
       <ListRow
