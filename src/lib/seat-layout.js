@@ -5,7 +5,8 @@ export const HEMICYCLE_CENTER = { x: HEMICYCLE_WIDTH / 2, y: HEMICYCLE_WIDTH / 2
 const OUTER_RADIUS = 4_880;
 const INNER_RADIUS = 1_800;
 const SEAT_RADIUS_PER_SPACING = 0.42;
-const SEATS_PER_BUCKET = 4;
+/** One step is about 3 chart units on the outer row. */
+const ANGLE_STEP_COUNT = 5_000;
 const MAX_SEAT_RADIUS = HEMICYCLE_WIDTH / 2 - OUTER_RADIUS;
 
 /** Returns the row radii whose separation is closest to the distance between neighbors within a row. */
@@ -31,14 +32,29 @@ function computeRowSeatCounts(seatCount, radii) {
   });
 }
 
-/** A bucket sort. Angles are evenly distributed, so it is linear; Hermes's own sort is slow on presorted runs. */
-function sortByAngle(seats) {
-  const bucketCount = Math.ceil(seats.length / SEATS_PER_BUCKET);
-  const buckets = Array.from({ length: bucketCount + 1 }, () => []);
-  for (const seat of seats) buckets[Math.round((bucketCount * seat.angle) / Math.PI)].push(seat);
-  return buckets.flatMap((bucket) =>
-    bucket.sort((first, second) => first.angle - second.angle || second.radius - first.radius),
-  );
+function computePosition(radius, angle) {
+  return {
+    x: Math.round(HEMICYCLE_CENTER.x - radius * Math.cos(angle)),
+    y: Math.round(HEMICYCLE_CENTER.y - radius * Math.sin(angle)),
+  };
+}
+
+/** Returns the seats of `rows` by angle, with a counting sort into ANGLE_STEP_COUNT steps; outer rows break ties. */
+function listPositionsByAngle(rows, seatCount) {
+  const getStep = (angle) => Math.round((ANGLE_STEP_COUNT * angle) / Math.PI);
+  const nextIndexes = new Uint32Array(ANGLE_STEP_COUNT + 2);
+  for (const { angles } of rows) for (const angle of angles) nextIndexes[getStep(angle) + 1] += 1;
+  for (let step = 1; step <= ANGLE_STEP_COUNT; step += 1) nextIndexes[step] += nextIndexes[step - 1];
+
+  const positions = new Array(seatCount);
+  for (const { radius, angles } of [...rows].reverse()) {
+    for (const angle of angles) {
+      const step = getStep(angle);
+      positions[nextIndexes[step]] = computePosition(radius, angle);
+      nextIndexes[step] += 1;
+    }
+  }
+  return positions;
 }
 
 /**
@@ -47,23 +63,18 @@ function sortByAngle(seats) {
  */
 export function computeSeatLayout(seatCount) {
   const radii = computeRowRadii(seatCount);
-  const seats = [];
   let minSpacing = radii.length > 1 ? radii[1] - radii[0] : Infinity;
 
-  computeRowSeatCounts(seatCount, radii).forEach((rowSeatCount, rowIndex) => {
+  const rows = computeRowSeatCounts(seatCount, radii).map((rowSeatCount, rowIndex) => {
     const radius = radii[rowIndex];
     const angleStep = Math.PI / Math.max(1, rowSeatCount - 1);
     minSpacing = Math.min(minSpacing, 2 * radius * Math.sin(angleStep / 2));
-    for (let index = 0; index < rowSeatCount; index += 1) {
-      seats.push({ radius, angle: rowSeatCount === 1 ? Math.PI / 2 : index * angleStep });
-    }
+    const angles = Array.from({ length: rowSeatCount }, (_, index) => index * angleStep);
+    return { radius, angles: rowSeatCount === 1 ? [Math.PI / 2] : angles };
   });
 
   return {
     seatRadius: Math.min(MAX_SEAT_RADIUS, Math.floor(minSpacing * SEAT_RADIUS_PER_SPACING)),
-    positions: sortByAngle(seats).map(({ radius, angle }) => ({
-      x: Math.round(HEMICYCLE_CENTER.x - radius * Math.cos(angle)),
-      y: Math.round(HEMICYCLE_CENTER.y - radius * Math.sin(angle)),
-    })),
+    positions: listPositionsByAngle(rows, seatCount),
   };
 }

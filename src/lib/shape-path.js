@@ -1,5 +1,3 @@
-import { groupByKey } from './collections';
-
 /** Returns the relative SVG path commands that draw a circle of `radius` around the current point. */
 export function buildCircleOutline(radius) {
   'worklet';
@@ -14,8 +12,13 @@ export function buildShapePath(x, y, outline) {
 
 /** Returns one `{ color, pathData }` for each distinct `getColor(point)`, with `outline` drawn at each point. */
 export function buildColorPaths(points, outline, getColor) {
-  return [...groupByKey(points, getColor)].map(([color, colorPoints]) => ({
-    color,
-    pathData: colorPoints.map(({ x, y }) => buildShapePath(x, y, outline)).join(''),
-  }));
+  const pathDataByColor = new Map();
+  for (const point of points) {
+    const color = getColor(point);
+    pathDataByColor.set(
+      color,
+      (pathDataByColor.get(color) ?? '') + buildShapePath(point.x, point.y, outline),
+    );
+  }
+  return [...pathDataByColor].map(([color, pathData]) => ({ color, pathData }));
 }

@@ -16,9 +16,9 @@ const BENCH_CAPTION_Y = HEMICYCLE_CENTER.y + 560;
 const BENCH_CAPTION_INSET = 1_600;
 
 /** The count at the center, and the names of the two sides and the Chair. matchCount is null without a search. */
-export function ChamberCaptions({ chamber: { house, seats }, matchCount, transform }) {
+export function ChamberCaptions({ chamber: { house, seats, partyCounts }, matchCount, transform }) {
   const { colors } = useTheme();
-  const members = seats.flatMap(({ member }) => member ?? []);
+  const occupiedBlocks = partyCounts.filter(({ party }) => party);
   const totalCaption = house === 'commons' ? 'seats' : 'members';
 
   const captions = [
@@ -28,9 +28,9 @@ export function ChamberCaptions({ chamber: { house, seats }, matchCount, transfo
       y: COUNT_CAPTION_Y,
     },
   ];
-  if (members.some(isSpeaker))
+  if (occupiedBlocks.some(isSpeaker))
     captions.push({ text: HOUSES[house].speakerTitle, x: HEMICYCLE_CENTER.x, y: BENCH_CAPTION_Y });
-  if (members.some(({ party }) => party.isGovernment)) {
+  if (occupiedBlocks.some(({ party }) => party.isGovernment)) {
     captions.push(
       { text: 'Government', x: BENCH_CAPTION_INSET, y: BENCH_CAPTION_Y },
       { text: 'Opposition', x: HEMICYCLE_WIDTH - BENCH_CAPTION_INSET, y: BENCH_CAPTION_Y },

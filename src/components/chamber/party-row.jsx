@@ -25,7 +25,7 @@ export function PartyRow({ partyCount: { party, name, seatCount }, maxSeatCount,
         {name}
       </Text>
       {fontScale <= MAX_BAR_FONT_SCALE && (
-        <ProgressBar fraction={seatCount / maxSeatCount} color={color} className="w-1/5" />
+        <ProgressBar fraction={seatCount / maxSeatCount} color={color} className="w-1/5 shrink" />
       )}
       <Text variant="heading" isTabular className="min-w-9 shrink-0 text-right">
         {formatCount(seatCount)}
