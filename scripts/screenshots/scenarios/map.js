@@ -7,7 +7,7 @@ const preferences = { myConstituencyId: HEXHAM.id };
 const searchFor = (page, query) => page.getByLabel('Search constituencies').fill(query);
 
 async function zoomToMaximum({ page }) {
-  for (const _scale of [2, 4, 6]) {
+  for (let pressCount = 0; pressCount < 3; pressCount += 1) {
     await page.getByRole('button', { name: 'Zoom in' }).click();
     await page.waitForTimeout(1_000);
   }
