@@ -1,4 +1,4 @@
-import { getSnapshotCredits , getSnapshotDate } from '@/store/snapshot';
+import { getSnapshotCredits, getSnapshotDate } from '@/store/snapshot';
 import { useRuntime } from './use-runtime';
 
 /** Returns `{ version, snapshotDate, credits }`. */

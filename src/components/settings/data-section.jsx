@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Panel } from '@/components/ui/panel';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useAppInfo } from '@/hooks/use-app-info';
-import { useIsSyncing , useSync } from '@/hooks/use-sync';
+import { useIsSyncing, useSync } from '@/hooks/use-sync';
 import { usePreference } from '@/hooks/use-preferences';
 import { useRelativeTime } from '@/hooks/use-relative-time';
 import { useTheme } from '@/hooks/use-theme';
