@@ -15,7 +15,7 @@ beforeAll(async () => {
   const app = await renderApp({ preferences: { myConstituencyId: HEXHAM.id, lastSyncAtMs: null } });
 
   for (const step of TOUR_STEPS) {
-    await act(() => router.replace(getStepPath(step, app.server.state)));
+    await act(async () => router.replace(getStepPath(step, app.server.state)));
     await completeStep(app, step);
     const images = screen.root.findAll(({ type, props }) => typeof type === 'string' && props.source);
     tour.imageUrls.push(...images.flatMap(({ props }) => props.source).map(({ uri }) => uri));
