@@ -73,6 +73,6 @@ test('the postcode is not stored', () => {
   expect(tour.storedEntries.flat().filter((text) => /NE46/i.test(text))).toEqual([]);
 });
 
-test('a debate query is not stored', () => {
+test('no storage key contains the debate query', () => {
   expect(tour.storedEntries.map(([key]) => key).filter((key) => key.includes(DEBATE_QUERY))).toEqual([]);
 });

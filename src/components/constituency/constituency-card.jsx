@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Avatar } from '@/components/member/avatar';
 import { PartyPanel } from '@/components/member/party-panel';
-import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { describeMember } from '@/lib/member';
+import { SetMyMpButton } from './set-my-mp-button';
 
 /** The MP, or the vacancy, of the constituency that a lookup or the picker returned. */
 export function ConstituencyCard({ constituency: { name, member }, onConfirm }) {
@@ -19,12 +19,7 @@ export function ConstituencyCard({ constituency: { name, member }, onConfirm }) 
           {member ? describeMember(member) : 'Vacant'}
         </Text>
       </View>
-      <Button
-        variant="accent"
-        icon="check"
-        label={member ? 'Set as my MP' : 'Set as my constituency'}
-        onPress={onConfirm}
-      />
+      <SetMyMpButton member={member} onPress={onConfirm} />
     </PartyPanel>
   );
 }

@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 import { MemberRow } from '@/components/member/member-row';
-import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -15,6 +14,7 @@ import { formatMajorityPercent } from '@/lib/election';
 import { formatCount, joinDetails } from '@/lib/format';
 import { getPartyLabel } from '@/lib/member';
 import { getMemberPath } from '@/lib/routes';
+import { SetMyMpButton } from './set-my-mp-button';
 
 function describeMajority(result) {
   return `Majority ${formatCount(result.majority)} (${formatMajorityPercent(result)}) in ${formatMonth(result.date)}`;
@@ -57,12 +57,7 @@ export function ConstituencySheet({ constituencyId, onClose }) {
           </Text>
         </View>
       ) : (
-        <Button
-          variant="accent"
-          icon="check"
-          label={member ? 'Set as my MP' : 'Set as my constituency'}
-          onPress={() => setMyConstituency(constituencyId)}
-        />
+        <SetMyMpButton member={member} onPress={() => setMyConstituency(constituencyId)} />
       )}
     </Sheet>
   );
